@@ -1,0 +1,39 @@
+import { acupoints } from '../src/library/acupoints';
+import { bodySystems } from '../src/library/conditions';
+import { actions, molecules, oils, singleOils } from '../src/library/oils';
+import { books, sources } from '../src/library/sources';
+import { symptomGroups, symptoms } from '../src/library/symptoms';
+import { findBrokenLinks } from './contentFiles';
+
+const collectFromPatterns = (getIds) => (condition) => condition.patterns.flatMap(getIds);
+
+test.each([
+  ['oils', 'effects', (oil) => oil.effects.map(({ actionId }) => actionId), actions],
+  ['oils', 'components', (oil) => oil.components.map(({ moleculeId }) => moleculeId), molecules],
+  ['oils', 'citations', (oil) => oil.citations.map(({ book }) => book), books],
+  ['oils', 'compositionSourceId', (oil) => [oil.compositionSourceId], sources],
+  ['oils', 'safetySourceIds', (oil) => oil.safetySourceIds, sources],
+  ['blends', 'effects', (blend) => blend.effects.map(({ actionId }) => actionId), actions],
+  ['blends', 'ingredients', (blend) => blend.ingredients.map(({ oilId }) => oilId), singleOils],
+  ['symptoms', 'group', (symptom) => [symptom.group], symptomGroups],
+  ['symptoms', 'excludes', (symptom) => symptom.excludes, symptoms],
+  ['symptoms', 'implies', (symptom) => symptom.implies ?? [], symptoms],
+  ['conditions', 'systemId', (condition) => [condition.systemId], bodySystems],
+  ['conditions', 'complaintSymptoms', (condition) => condition.complaintSymptoms, symptoms],
+  ['conditions', 'keySymptoms', collectFromPatterns((pattern) => pattern.keySymptoms), symptoms],
+  [
+    'conditions',
+    'otherSymptoms',
+    collectFromPatterns((pattern) => pattern.otherSymptoms),
+    symptoms,
+  ],
+  ['conditions', 'oilIds', collectFromPatterns(({ protocol }) => protocol.oilIds), oils],
+  [
+    'conditions',
+    'acupointIds',
+    collectFromPatterns(({ protocol }) => protocol.acupointIds),
+    acupoints,
+  ],
+])('%s: every id in %s exists', (contentPath, field, getIds, collection) => {
+  expect(findBrokenLinks(contentPath, field, getIds, collection)).toEqual([]);
+});
