@@ -15,6 +15,7 @@ test.each([
   ['oils', 'safetySourceIds', (oil) => oil.safetySourceIds, sources],
   ['blends', 'effects', (blend) => blend.effects.map(({ actionId }) => actionId), actions],
   ['blends', 'ingredients', (blend) => blend.ingredients.map(({ oilId }) => oilId), singleOils],
+  ['safety-topics.json', 'sourceIds', (topic) => topic.sourceIds, sources],
   ['symptoms', 'group', (symptom) => [symptom.group], symptomGroups],
   ['symptoms', 'excludes', (symptom) => symptom.excludes, symptoms],
   ['symptoms', 'implies', (symptom) => symptom.implies ?? [], symptoms],

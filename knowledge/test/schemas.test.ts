@@ -2,7 +2,9 @@ import { authoredAcupointSchema } from '../src/schemas/acupoint';
 import { authoredArticleSchema, termSchema } from '../src/schemas/article';
 import { sourceSchema } from '../src/schemas/common';
 import { bodySystemSchema, conditionSchema } from '../src/schemas/condition';
+import { creditSchema } from '../src/schemas/editorial';
 import { moleculeSchema } from '../src/schemas/molecule';
+import { safetyTopicSchema } from '../src/schemas/safety';
 import { actionSchema, authoredBlendSchema, bookSchema, singleOilSchema } from '../src/schemas/oil';
 import { symptomGroupSchema, symptomSchema } from '../src/schemas/symptom';
 import { findDuplicates, findSchemaErrors, readRecords } from './contentFiles';
@@ -15,7 +17,9 @@ describe.each([
   ['body-systems.json', bodySystemSchema],
   ['books.json', bookSchema],
   ['conditions', conditionSchema],
+  ['credits.json', creditSchema],
   ['glossary.json', termSchema],
+  ['safety-topics.json', safetyTopicSchema],
   ['molecules.json', moleculeSchema],
   ['oils', singleOilSchema],
   ['sources.json', sourceSchema],
