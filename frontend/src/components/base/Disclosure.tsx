@@ -1,0 +1,28 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+export function Disclosure({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Column gap="xs">
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <Row gap="xs">
+          <AppText variant="captionStrong" color="accent">
+            {title}
+          </AppText>
+          <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} size={16} />
+        </Row>
+      </Touchable>
+      {isExpanded && children}
+    </Column>
+  );
+}
