@@ -1,0 +1,126 @@
+import { normalizeText } from '../text/normalizeText';
+import { replaceNumberWords } from '../text/replaceNumberWords';
+
+export interface StatedAge {
+  years: number;
+  /** True when the age stands for a word such as "toddler" and was not given as a number. */
+  isAssumed: boolean;
+}
+
+const MAX_AGE_YEARS = 120;
+/** Keyed by the first letter of the unit. */
+const UNITS_PER_YEAR: Readonly<Record<string, number>> = { y: 1, m: 12, w: 52, d: 365 };
+
+const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
+const UNIT = '(years?|yrs?|months?|mths?|mos?|weeks?|wks?|days?)';
+const CHILD =
+  'baby|infant|newborn|toddler|child|children|kids?|(?:grand|step)?(?:son|daughter)s?|boys?|girls?|twins|niece|nephew|little 1|youngest|eldest|teen(?:ager)?';
+const PERSON = `${CHILD}|i|he|she|they|who|mum|mother|dad|father|wife|husband|partner|sister|brother|friend|aunt|uncle|gran(?:ny|dma|dpa|dd?ad|dmother|dfather)?|nan|nana|man|woman|male|female|client|patient`;
+const ANIMAL = 'cat|kitten|dog|puppy|pup|bird|parrot|rabbit|horse|labrador|spaniel|terrier';
+
+/** Each captures a number and, optionally, its unit. */
+const AGE_PATTERNS = [
+  `${NUMBER} ?${UNIT} ?(?:olds?|of age)`,
+  `${NUMBER} ?(yo|y/o|y\\.o|y o|y old|m/o|m old)`,
+  `(?:aged?|age of|turned):? ${NUMBER}(?: ?${UNIT})?`,
+  `(?:${PERSON}) (?:is|am|are)(?: (?:only|just|now|nearly|almost|about|over))? ${NUMBER}(?: ?${UNIT})?`,
+  `(?:${CHILD}|they) (?:are|aged) (?:\\d+, )*\\d+ and ${NUMBER}(?: ?${UNIT})?`,
+  `(?:${PERSON})(?:, | ?\\()${NUMBER}(?: ?${UNIT})?(?= ?[,.)]|$)`,
+  `(?:${CHILD})(?: of|,)? ${NUMBER} ?(months?|mths?|mos?|weeks?|wks?|years?|yrs?)`,
+  `${NUMBER} ?${UNIT} (?:${CHILD})`,
+  `(?:my|our) ${NUMBER} ?(mo|mths?|yr|wk)`,
+  `^${NUMBER} ?(months?)(?=$|[,.?])`,
+  `^(?:i am )?(\\d\\d) ?[mf]`,
+].map((source) => new RegExp(`\\b${source}\\b`, 'g'));
+
+/** What follows a number that measures something else: gestation, time, weight or an object's age. */
+const NON_AGE_SUFFIX = new RegExp(
+  `^(?:\\.\\d|[%/°]|:\\d| ?(?:%|preg\\w*|gone|along|gestation|post\\w*|pp|ago|late|overdue|early|into|in to|after|sober|clean|off|out|away|from|kg|kilos?|lbs?|pounds|stone|st|ft|foot|feet|cm|percent|degrees|hours?|minutes?|mins?|times|drops?|ml|of the|years?|months?|weeks?|days?|bottle|oil|injury|scar|${ANIMAL})\\b)`,
+);
+const NON_AGE_PREFIX = new RegExp(
+  `\\b(?:(?:${ANIMAL}|oils?|bottle|blend|it)(?: is| are|,| who is)|since(?: the)?|(?:since|when) \\w+ was|at(?: the)?|from(?: the)?)(?: about| over| only| nearly)? $`,
+);
+
+const DECADES = 'twenties thirties forties fifties sixties seventies eighties nineties'.split(' ');
+const DECADE_PATTERN = new RegExp(
+  `\\bin (?:my|his|her|their) (?:early |mid |late )?(?:([2-9]0)s?|(${DECADES.join('|')}))\\b`,
+  'g',
+);
+
+/** `years` is the cautious reading. A stated age below `maxYears` is taken as that person's. */
+const AGE_WORDS = [
+  { pattern: /\b(new ?borns?|neonates?)\b/, years: 0, maxYears: 1 },
+  { pattern: /\b(baby|babys|babies|infants?|bub)\b/, years: 0.5, maxYears: 4 },
+  { pattern: /\btodd?lers?\b/, years: 1, maxYears: 5 },
+  { pattern: /\bpre ?schoolers?\b/, years: 3, maxYears: 7 },
+  { pattern: /\b(teens?|teenagers?|teenage|adolescents?)\b/, years: 13, maxYears: 20 },
+  {
+    pattern: /\b((grand)?(child|childs|children|kids?)|kiddo|little (1|ones|boy|girl))\b/,
+    years: 2,
+    maxYears: 18,
+  },
+  {
+    pattern: /\b(my|our) (little |young )?(grand|step)?(son|daughter)s?\b/,
+    years: 2,
+    maxYears: 18,
+  },
+  { pattern: /\b(elderly|pensioner)\b/, years: 75, maxYears: MAX_AGE_YEARS },
+];
+
+/** Uses of the words in AGE_WORDS that name no child who would receive the oil. */
+const NON_CHILD_PHRASES = new RegExp(
+  [
+    '(?:as|was|like) an? (?:little )?(?:baby|child|kid|toddler|teen(?:ager)?)',
+    '(?:in|since) my teens',
+    'baby (?:oil|blues|aspirin|shampoo|powder|weight|brain|is due|due)',
+    'childs? pose',
+    '(?:for|want|wanting|planning) (?:a|another) baby(?= for| since)',
+    '(?:trying for|try for|expecting|having|had|birth to|birth of|unborn|lost) (?:a |my |our |the |another |her )?(?:first |second |third |\\d )?(?:baby|child|children|kids|son|daughter)',
+    '(?:since|after) (?:my|our|the) (?:\\w+ )?(?:baby|child|son|daughter)',
+    '(?:breast ?feeding|nursing|looking after|caring for|no|adult|grown up|grown) (?:my |the |a |\\d )?(?:newborn|baby|toddler|child|children|kids|son|daughter)',
+    `(?:son|daughter)(?: is|,| who is| aged)? \\(?(?:1[89]|[2-9]\\d)`,
+    'daughter is (?:\\d+ \\w+ )?pregnant',
+  ]
+    .map((source) => `\\b${source}\\b`)
+    .join('|'),
+  'g',
+);
+const PREGNANCY_WORDS = /\b(preg\w+|trimester|expecting|weeks (along|gone))\b/;
+
+function extractNumericAges(text: string): number[] {
+  const ages = AGE_PATTERNS.flatMap((pattern) =>
+    [...text.matchAll(pattern)].flatMap((match) => {
+      const [phrase, amount, unit = 'years'] = match;
+      const unitsPerYear = UNITS_PER_YEAR[unit.charAt(0)] ?? 1;
+      // "I am 20 weeks" is a pregnancy.
+      const isGestation = phrase.startsWith('i am') && unitsPerYear > 1;
+      const isOtherMeasure =
+        NON_AGE_SUFFIX.test(text.slice(match.index + phrase.length)) ||
+        (/^(\d|age)/.test(phrase) && NON_AGE_PREFIX.test(text.slice(0, match.index)));
+      return isGestation || isOtherMeasure ? [] : [Number(amount) / unitsPerYear];
+    }),
+  );
+  const decades = [...text.matchAll(DECADE_PATTERN)].map(([, digits, word = '']) =>
+    digits ? Number(digits) : (DECADES.indexOf(word) + 2) * 10,
+  );
+  return [...ages, ...decades].filter((years) => years <= MAX_AGE_YEARS);
+}
+
+/** Returns the ages of the people in `rawText`, in no particular order. */
+export function extractAges(rawText: string): StatedAge[] {
+  const text = replaceNumberWords(normalizeText(rawText))
+    .replace(/-/g, ' ')
+    .replace(/(\d)(?: and a half| ?1[/⁄]2)/g, '$1.5')
+    .replace(/\b(?:a|my) (year|month|week) old\b/g, '1 $1 old')
+    .replace(/\b(\d+) years?(?: and|,)? \d+ months?\b/g, '$1 years');
+  const ages = extractNumericAges(text).map((years) => ({ years, isAssumed: false }));
+
+  let childText = text.replace(NON_CHILD_PHRASES, '');
+  if (PREGNANCY_WORDS.test(text)) childText = childText.replace(/\bbabys?\b/g, '');
+  for (const { pattern, years, maxYears } of AGE_WORDS) {
+    if (pattern.test(childText) && !ages.some((age) => age.years < maxYears)) {
+      ages.push({ years, isAssumed: true });
+    }
+  }
+  return ages;
+}

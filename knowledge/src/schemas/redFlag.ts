@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { RED_FLAG_KINDS } from '../redFlags/kinds';
+import { slugSchema, textSchema } from './common';
+
+/** In the notation of text/parsePhrase.ts. The first slot of a part cannot be optional. */
+const phraseSchema = z
+  .string()
+  .regex(/^[a-z0-9 |_=@#?~^$&.-]+$/)
+  .refine((phrase) => !/(^|& |\^ )\S+\?/.test(phrase), 'The first slot is optional');
+
+export const conceptSchema = z.strictObject({
+  id: slugSchema,
+  phrases: z.array(phraseSchema).min(1),
+  /** A match that shares a word with one of these, up to its first ampersand, is discarded. */
+  except: z.array(phraseSchema).optional(),
+});
+export type Concept = z.infer<typeof conceptSchema>;
+
+/** Concept ids that must all hold, separated by " + ". "a|b" is either, and "!a" is the absence of a. */
+const ruleSchema = z.string().regex(/^[a-z|-]+( \+ !?[a-z|-]+)*$/);
+
+export const redFlagRuleSetSchema = z.strictObject({
+  id: z.enum(RED_FLAG_KINDS),
+  /** Any one rule raises the flag. */
+  rules: z.array(ruleSchema).min(1),
+  /** A concept whose mention raises a denied flag when no rule holds. */
+  mentionConceptId: slugSchema.optional(),
+});
+export type RedFlagRuleSet = z.infer<typeof redFlagRuleSetSchema>;
+
+export const redFlagAdviceSchema = z.strictObject({
+  id: z.enum(RED_FLAG_KINDS),
+  title: textSchema,
+  advice: textSchema,
+});
+export type RedFlagAdviceRecord = z.infer<typeof redFlagAdviceSchema>;

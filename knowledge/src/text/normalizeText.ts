@@ -1,0 +1,87 @@
+/** Keyed without apostrophes, so that "can’t", "can't" and "cant" expand alike. */
+const EXPANSIONS: Readonly<Record<string, string>> = {
+  cant: 'cannot',
+  cnt: 'cannot',
+  wont: 'will not',
+  aint: 'is not',
+  im: 'i am',
+  ive: 'i have',
+  hes: 'he is',
+  shes: 'she is',
+  thats: 'that is',
+  theres: 'there is',
+  whats: 'what is',
+  whos: 'who is',
+  youre: 'you are',
+  theyre: 'they are',
+  youve: 'you have',
+  weve: 'we have',
+  theyve: 'they have',
+  wanna: 'want to',
+  gonna: 'going to',
+  dunno: 'do not know',
+};
+
+/** Applied to whole words. The content is written in British English. */
+const BRITISH_SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/\b((?:dis)?col|od|vap|flav|lab|tum|behavi|fav|neighb)or(s|ed|ing|less|ites?)?\b/g, '$1our$2'],
+  [/rrh?o?ea\b/g, 'rrhoea'],
+  [/\bhem(?=orr|oph|ato|ogl)/g, 'haem'],
+  [/(\ban|leuk|glyc|septic|isch)emi/g, '$1aemi'],
+  [/\b(?=edema|esophag|estrogen)/g, 'o'],
+  [/\bpediatr/g, 'paediatr'],
+  [/\bgynec/g, 'gynaec'],
+  [/\bgray/g, 'grey'],
+  [/\b(cent|lit|millilit|fib)er(s?)\b/g, '$1re$2'],
+  [/\bfec(es|al)\b/g, 'faec$1'],
+  [/\bmom(s?|my)\b/g, 'mum$1'],
+  [/\bcamomile/g, 'chamomile'],
+  [/([a-z]{3}[^aeiou\W])iz(e[sdr]?|ing|ation)\b/g, '$1is$2'],
+];
+
+const NEGATIVE_CONTRACTION =
+  /\b(do|does|did|is|are|was|were|has|have|had|could|would|should|must|need)nt\b/g;
+
+/** Folds case, accents, full-width forms and typographic punctuation. Rewrites no word. */
+export function foldText(text: string): string {
+  return text
+    .replace(/[‘’‛ʼ´`′]/g, "'")
+    .replace(/º/g, '°')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u200b\u00ad\ufeff]/g, '')
+    .replace(/[“”]/g, '"')
+    .replace(/[‐‑‒–−]/g, '-')
+    .replace(/。/g, '.')
+    .replace(/、/g, ',');
+}
+
+function expandContractions(text: string): string {
+  return text
+    .replace(/\b(he|she|it|that|there|what|who)'s\b/g, '$1 is')
+    .replace(/\b'(s|d)\b/g, '')
+    .replace(/\b'll\b/g, ' will')
+    .replace(/\b're\b/g, ' are')
+    .replace(/\b've\b/g, ' have')
+    .replace(/'/g, '')
+    .replace(NEGATIVE_CONTRACTION, '$1 not')
+    .replace(/[a-z]+/g, (word) => {
+      const expansion = EXPANSIONS[word];
+      return typeof expansion === 'string' ? expansion : word;
+    })
+    .replace(/\bcan\s+not\b/g, 'cannot');
+}
+
+/**
+ * Folds `text`, expands contractions, drops possessives and converts to British spelling.
+ * Punctuation and line breaks are kept, because they delimit clauses.
+ */
+export function normalizeText(text: string): string {
+  return BRITISH_SPELLINGS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    expandContractions(foldText(text)),
+  )
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
+    .trim();
+}

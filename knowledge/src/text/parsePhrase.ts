@@ -1,0 +1,59 @@
+// The phrase notation of concept vocabularies. Spaces separate slots, which match in order.
+//   ache|hurt     either word, in any inflection     throw_up   one option of several words
+//   =fit          this form only                     @pain      another concept
+//   #38-43        a number in this range             my?        an optional slot
+//   ~             up to three words of any kind      ^ and $    the start and end of a clause
+//   a & b         both parts in one clause, close together and in either order
+
+import { stemWord } from './stemWord';
+
+export type Term =
+  | { type: 'stem' | 'word' | 'concept'; value: string }
+  | { type: 'number'; min: number; max: number };
+
+export interface Slot {
+  /** Each option is a run of adjacent terms. */
+  options: Term[][];
+  isOptional: boolean;
+  /** The number of unmatched words allowed before this slot. */
+  maxGap: number;
+}
+
+export interface Sequence {
+  slots: Slot[];
+  isAtClauseStart: boolean;
+  isAtClauseEnd: boolean;
+}
+
+const MAX_GAP_WORD_COUNT = 3;
+const MARKERS = ['~', '^', '$'];
+
+function parseTerm(source: string): Term {
+  if (source.startsWith('@')) return { type: 'concept', value: source.slice(1) };
+  if (source.startsWith('=')) return { type: 'word', value: source.slice(1) };
+  if (!source.startsWith('#')) return { type: 'stem', value: stemWord(source) };
+  const [min = 0, max = min] = source.slice(1).split('-').map(Number);
+  return { type: 'number', min, max };
+}
+
+/** Returns one sequence for each part of `phrase` between ampersands. */
+export function parsePhrase(phrase: string): Sequence[] {
+  return phrase.split(' & ').map((part) => {
+    const sources = part.split(' ');
+    const slots = sources.flatMap((source, index) => {
+      if (MARKERS.includes(source)) return [];
+      const options = source
+        .replace('?', '')
+        .split('|')
+        .map((option) => option.split('_').map((term) => parseTerm(term)));
+      const maxGap = sources[index - 1] === '~' ? MAX_GAP_WORD_COUNT : 0;
+      return [{ options, isOptional: source.endsWith('?'), maxGap }];
+    });
+    return { slots, isAtClauseStart: part.startsWith('^'), isAtClauseEnd: part.endsWith('$') };
+  });
+}
+
+/** Returns the literal words of `phrase`, without its concept references. */
+export function listPhraseWords(phrase: string): string[] {
+  return phrase.replace(/@[a-z-]+/g, '').match(/[a-z]+/g) ?? [];
+}
