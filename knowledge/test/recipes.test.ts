@@ -183,6 +183,12 @@ describe('resolveProfile', () => {
     ).toBeUndefined();
   });
 
+  test('does not give a child the medical cautions of the selected adult', () => {
+    expect(
+      resolveProfile(PREGNANT, { isPediatric: true, ageYears: 4, cautions: [] })?.cautions,
+    ).toEqual([]);
+  });
+
   test('takes the lower age and every caution', () => {
     expect(
       resolveProfile(

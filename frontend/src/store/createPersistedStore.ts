@@ -20,6 +20,12 @@ export function createPersistedStore<State extends object>(
     removeItem: removeValue,
   };
   return create<State>()(
-    persist(() => initialState, { name: getStorageKey(name), storage, skipHydration: true }),
+    persist(() => initialState, {
+      name: getStorageKey(name),
+      storage,
+      skipHydration: true,
+      // The default merge keeps the current state when nothing is stored, as after a delete.
+      merge: (storedState) => (storedState as State | undefined) ?? initialState,
+    }),
   );
 }

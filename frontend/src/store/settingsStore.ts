@@ -1,7 +1,9 @@
 import { settingsSchema, type Settings } from '../types/settings';
 import { createPersistedStore } from './createPersistedStore';
 
-export const useSettingsStore = createPersistedStore('settings', settingsSchema, {
+export const SETTINGS_STORE_NAME = 'settings';
+
+export const useSettingsStore = createPersistedStore(SETTINGS_STORE_NAME, settingsSchema, {
   textScale: 1,
   disclaimerAcceptedAt: null,
   aiConsentAt: null,

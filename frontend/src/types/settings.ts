@@ -18,3 +18,5 @@ export const entitlementCacheSchema = z.object({
   latestClockReadingAt: z.iso.datetime().nullable(),
 });
 export type EntitlementCache = z.infer<typeof entitlementCacheSchema>;
+
+export const requestLogSchema = z.object({ timestampsMs: z.array(z.number()) });

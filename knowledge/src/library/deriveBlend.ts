@@ -1,4 +1,5 @@
 import { groupBy, removeDuplicates, sortDescending, sumBy } from '../arrays';
+import { MAX_DILUTION_PCT } from '../recipes/limits';
 import type { AuthoredBlend, Blend, OilComponent, OilSafety, SingleOil } from '../schemas/oil';
 import { getNearestNature, getWarmth } from './nature';
 
@@ -24,7 +25,9 @@ function deriveSafety(weightedOils: WeightedOil[]): OilSafety {
     1 / sumBy(phototoxicOils, ({ oil, share }) => share / oil.maxDermalPct);
   const individualLimitsPct = weightedOils.map(({ oil, share }) => oil.maxDermalPct / share);
   return {
-    maxDermalPct: floorToTenth(Math.min(phototoxicLimitPct, ...individualLimitsPct)),
+    maxDermalPct: floorToTenth(
+      Math.min(MAX_DILUTION_PCT, phototoxicLimitPct, ...individualLimitsPct),
+    ),
     limitBasis: 'own-precaution',
     phototoxic: phototoxicOils.length > 0,
     minAgeYears: Math.max(...oils.map((oil) => oil.minAgeYears)),

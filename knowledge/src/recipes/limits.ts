@@ -4,6 +4,7 @@ export const DROPS_PER_ML = 20;
 export const BOTTLE_SIZES_ML = [10, 30, 100] as const;
 export const DEFAULT_BOTTLE_ML = 30;
 export const MIN_AGE_YEARS = 2;
+export const MAX_DILUTION_PCT = 5;
 export const PREGNANCY_MAX_PCT = 1;
 
 /** Total dilution limits, youngest first. */
@@ -11,7 +12,7 @@ export const AGE_LIMITS = [
   { label: 'Under 2 years', belowAgeYears: MIN_AGE_YEARS, maxPct: 0 },
   { label: '2 to 5 years', belowAgeYears: 6, maxPct: 1 },
   { label: '6 to 14 years', belowAgeYears: 15, maxPct: 1.5 },
-  { label: '15 years and over', belowAgeYears: Infinity, maxPct: 5 },
+  { label: '15 years and over', belowAgeYears: Infinity, maxPct: MAX_DILUTION_PCT },
 ] as const;
 
 /** Absorbs floating-point error, so that an exact multiple is not rounded down by a drop. */
