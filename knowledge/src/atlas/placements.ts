@@ -1,0 +1,166 @@
+import { groupBy } from '../arrays';
+import {
+  getDirection,
+  getDistance,
+  interpolate,
+  mirrorPoint,
+  movePoint,
+  type Transform,
+} from './geometry';
+import { capitalize, describeFingerWidths, describeFraction } from './measurements';
+import type { CunScale, Landmark, Placement, Point, Ruler } from './types';
+
+/** Above this length, stacked finger widths drift, so the ruler's label adds the fraction. */
+const LONG_RULER_CUN = 3;
+
+const DIRECTIONS = { up: [0, -1], down: [0, 1], left: [-1, 0], right: [1, 0] } as const;
+
+interface PlacementOptions {
+  /** Landmarks to label besides the one that is measured from. */
+  landmarks?: Landmark[];
+  posture?: string;
+}
+
+export interface Step {
+  scale: CunScale;
+  cun: number;
+  /** A landmark to head for, or a direction on the plate. */
+  toward: Landmark | keyof typeof DIRECTIONS;
+  /** The direction in the reader's terms, such as "out to the side". */
+  wording: string;
+}
+
+export function defineLandmarks<Name extends string>(
+  definitions: Record<Name, readonly [label: string, x: number, y: number]>,
+  transform: Transform = (point) => point,
+): Record<Name, Landmark> {
+  const entries = (Object.keys(definitions) as Name[]).map((name) => {
+    const [label, x, y] = definitions[name];
+    return [name, { label, position: transform([x, y]) }];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Returns the length of one cun in plate units. */
+export function getCunLength({ from, to, cun }: CunScale): number {
+  return getDistance(from.position, to.position) / cun;
+}
+
+function getTickFractions(unitCount: number): number[] {
+  return [...Array.from({ length: Math.ceil(unitCount) }, (_, index) => index / unitCount), 1];
+}
+
+function createCunRuler(start: Point, end: Point, cun: number, wording: string): Ruler {
+  const fingerWidths = describeFingerWidths(cun);
+  return {
+    start,
+    end,
+    tickFractions: getTickFractions(cun),
+    labelLines: [`${cun} cun`, fingerWidths.label],
+    description: `${cun} cun (${fingerWidths.words}) ${wording}`,
+  };
+}
+
+function createPlacement(
+  dots: Point[],
+  origins: Landmark[],
+  rulers: Ruler[],
+  { landmarks = [], posture }: PlacementOptions = {},
+): Placement {
+  return { dots, landmarks: [...origins, ...landmarks], rulers, posture };
+}
+
+/** Places a point that the standard defines by a landmark alone. */
+export function placeAt(landmark: Landmark, options?: PlacementOptions): Placement {
+  return createPlacement([landmark.position], [landmark], [], options);
+}
+
+/** Places a point `cun` from `scale.from`, on the line to `scale.to`. */
+export function placeAlong(scale: CunScale, cun: number, options?: PlacementOptions): Placement {
+  const { from, to } = scale;
+  const dot = interpolate(from.position, to.position, cun / scale.cun);
+  const fraction = cun > 1 ? describeFraction(cun, scale.cun) : undefined;
+  const heading = fraction ? `${fraction.words} to` : 'towards';
+  const wording = `from the ${from.label}, ${heading} the ${to.label}`;
+  const ruler = createCunRuler(from.position, dot, cun, wording);
+  if (!fraction || cun <= LONG_RULER_CUN) return createPlacement([dot], [from], [ruler], options);
+  const labelLines = [...ruler.labelLines, fraction.label];
+  return createPlacement([dot], [from, to], [{ ...ruler, labelLines }], options);
+}
+
+/** Places a point by consecutive measured steps from `origin`, with one ruler for each. */
+export function placeFrom(origin: Landmark, steps: Step[], options?: PlacementOptions): Placement {
+  const rulers: Ruler[] = [];
+  let position = origin.position;
+  for (const { scale, cun, toward, wording } of steps) {
+    const direction =
+      typeof toward === 'string' ? DIRECTIONS[toward] : getDirection(position, toward.position);
+    const end = movePoint(position, direction, cun * getCunLength(scale));
+    const source = rulers.length === 0 ? `the ${origin.label}` : 'there';
+    rulers.push(createCunRuler(position, end, cun, `${wording} from ${source}`));
+    position = end;
+  }
+  return createPlacement([position], [origin], rulers, options);
+}
+
+/** Places a point `part / whole` of the way between two landmarks. */
+export function placeBetween(
+  from: Landmark,
+  to: Landmark,
+  [part, whole]: readonly [number, number],
+  options?: PlacementOptions,
+): Placement {
+  const fraction = describeFraction(part, whole);
+  if (!fraction) throw new Error(`${part}/${whole} is not a proper fraction of integers`);
+  const ruler: Ruler = {
+    start: from.position,
+    end: to.position,
+    tickFractions: getTickFractions(whole),
+    labelLines: [capitalize(fraction.label)],
+    description: `${fraction.words} from the ${from.label} to the ${to.label}`,
+  };
+  const dot = interpolate(from.position, to.position, part / whole);
+  return createPlacement([dot], [from, to], [ruler], options);
+}
+
+/** Places `dotCount` dots that divide the line between two landmarks into equal parts. */
+export function placeEvenly(
+  from: Landmark,
+  to: Landmark,
+  dotCount: number,
+  options?: PlacementOptions,
+): Placement {
+  const ruler: Ruler = {
+    start: from.position,
+    end: to.position,
+    tickFractions: getTickFractions(dotCount + 1),
+    labelLines: [`${dotCount + 1} equal parts`],
+    description: `${dotCount} spots, evenly spaced between the ${from.label} and the ${to.label}`,
+  };
+  const dots = ruler.tickFractions
+    .slice(1, -1)
+    .map((fraction) => interpolate(from.position, to.position, fraction));
+  return createPlacement(dots, [from, to], [ruler], options);
+}
+
+function keepFirstByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  return [...groupBy(items, getKey).values()].map(([first]) => first);
+}
+
+/** Joins the parts of a point with several dots. Repeated labels and rulers appear once. */
+export function combinePlacements(parts: Placement[], options?: PlacementOptions): Placement {
+  const dots = parts.flatMap((part) => part.dots);
+  const landmarks = parts.flatMap((part) => part.landmarks);
+  const rulers = parts.flatMap((part) => part.rulers);
+  return createPlacement(
+    dots,
+    keepFirstByKey(landmarks, ({ label }) => label),
+    keepFirstByKey(rulers, ({ labelLines }) => labelLines.join()),
+    options,
+  );
+}
+
+/** Adds the opposite side's dots, on a plate whose centre line is the body's midline. */
+export function addMirroredDots(placement: Placement): Placement {
+  return { ...placement, dots: [...placement.dots, ...placement.dots.map(mirrorPoint)] };
+}

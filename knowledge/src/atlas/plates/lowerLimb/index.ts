@@ -1,0 +1,3 @@
+import type { Plate } from '../../types';
+
+export const lowerLimbPlateFactories: (() => Plate)[] = [];

@@ -1,0 +1,16 @@
+import type { Plate } from '../../types';
+import { createForearmInnerPlate } from './forearmInner';
+import { createForearmOuterPlate } from './forearmOuter';
+import { createForearmUlnarPlate } from './forearmUlnar';
+import { createHandBackPlate } from './handBack';
+import { createPalmPlate } from './palm';
+import { createShoulderPlate } from './shoulder';
+
+export const upperLimbPlateFactories: (() => Plate)[] = [
+  createShoulderPlate,
+  createForearmInnerPlate,
+  createForearmOuterPlate,
+  createForearmUlnarPlate,
+  createPalmPlate,
+  createHandBackPlate,
+];
