@@ -1,0 +1,3 @@
+import { runBackend } from './runBackend';
+
+runBackend(process.env);
