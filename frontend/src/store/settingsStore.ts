@@ -13,3 +13,8 @@ export const useSettingsStore = createPersistedStore(SETTINGS_STORE_NAME, settin
 export function updateSettings(changes: Partial<Settings>): void {
   useSettingsStore.setState(changes);
 }
+
+export function recordAiConsent(): void {
+  if (useSettingsStore.getState().aiConsentAt === null)
+    updateSettings({ aiConsentAt: new Date().toISOString() });
+}

@@ -57,6 +57,7 @@ export const seriesColors = [
 export const gradients = {
   action: ['#9B8CF5', '#FF8FC7'],
   soft: ['#EDE9FF', '#FCE8F4'],
+  tile: ['#FFFFFF', '#FFF7FC'],
 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

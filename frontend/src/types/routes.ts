@@ -17,8 +17,10 @@ export type StackParams = {
   BodySystem: { id: string };
   Condition: { id: string; patternId?: string };
   Acupoints: undefined;
+  Body: undefined;
   BodyRegion: { id: string };
   Acupoint: { id: string };
+  AcupointZoom: { id: string };
   Wellness: undefined;
   Article: { id: string };
   Glossary: undefined;

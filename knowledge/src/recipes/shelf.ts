@@ -1,8 +1,10 @@
-import { singleOils } from '../library/oils';
-import type { SingleOil } from '../schemas/oil';
+import { patterns, type ConditionPattern } from '../library/conditions';
+import { blends, singleOils } from '../library/oils';
+import { getConditionContext, HEALTHY_ADULT, resolveProfile } from '../people/resolveProfile';
+import type { Blend, SingleOil } from '../schemas/oil';
 import type { Plan, Profile } from '../schemas/plan';
 import type { Protocol } from '../schemas/protocol';
-import { getIngredients } from './ingredients';
+import { getBlendProtocol, getIngredients } from './ingredients';
 import { isSuitable } from './screening';
 import { findSubstitutes } from './substitutes';
 
@@ -31,4 +33,22 @@ export function canMakeFromShelf(
   return getIngredients(protocol).every(
     ({ oil }) => ownedOilIds.includes(oil.id) && isSuitable(oil, profile),
   );
+}
+
+/** Returns the blends and patterns that can be made for `person` from the owned oils alone. */
+export function findShelfRecipes(
+  person: Profile | undefined,
+  ownedOilIds: string[],
+): { blends: Blend[]; patterns: ConditionPattern[] } {
+  return {
+    blends: blends
+      .getAll()
+      .filter((blend) =>
+        canMakeFromShelf(getBlendProtocol(blend), person ?? HEALTHY_ADULT, ownedOilIds),
+      ),
+    patterns: patterns.getAll().filter(({ condition, protocol }) => {
+      const profile = resolveProfile(person, getConditionContext(condition));
+      return profile !== undefined && canMakeFromShelf(protocol, profile, ownedOilIds);
+    }),
+  };
 }

@@ -12,6 +12,8 @@ interface ChoiceCardProps {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
+  /** Omits the outline and fill, for a row in a list. */
+  isPlain?: boolean;
 }
 
 export function ChoiceCard({
@@ -20,13 +22,14 @@ export function ChoiceCard({
   role = 'radio',
   isSelected,
   onPress,
+  isPlain,
 }: ChoiceCardProps): ReactElement {
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[choiceStyles.idle, styles.row, isSelected && choiceStyles.selected]}
+      style={[styles.row, !isPlain && [choiceStyles.idle, isSelected && choiceStyles.selected]]}
     >
       <Column isFlexible>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   indicator: {
     width: 24,

@@ -4,14 +4,18 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
+interface DisclosureProps {
+  title: string;
+  isInitiallyExpanded?: boolean;
+  children: ReactNode;
+}
+
 export function Disclosure({
   title,
+  isInitiallyExpanded = false,
   children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+}: DisclosureProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <Column gap="xs">
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>

@@ -4,6 +4,7 @@ import {
   type StatedProfile,
 } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import {
+  ADULT_AGE_YEARS,
   EMPTY_PROFILE_CONTEXT,
   getConditionContext,
   type ProfileContext,
@@ -19,8 +20,10 @@ export function getStatedProfile(messages: Message[]): StatedProfile {
 /** Adds the age and cautions that the user typed to those that `condition` assumes. */
 export function getStatedContext(stated: StatedProfile, condition?: Condition): ProfileContext {
   const context = condition ? getConditionContext(condition) : EMPTY_PROFILE_CONTEXT;
+  const isChildOfUnknownAge =
+    stated.isAgeAssumed === true && (stated.ageYears ?? 0) < ADULT_AGE_YEARS;
   return {
-    isPediatric: context.isPediatric || stated.isAgeAssumed === true,
+    isPediatric: context.isPediatric || isChildOfUnknownAge,
     ageYears: stated.isAgeAssumed ? undefined : stated.ageYears,
     cautions: removeDuplicates([...context.cautions, ...stated.cautions]),
   };

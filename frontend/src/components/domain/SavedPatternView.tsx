@@ -1,0 +1,67 @@
+import { patterns } from '@fragrant-path/knowledge/library/conditions';
+import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
+import type { ReactElement, ReactNode } from 'react';
+import { getStatedContext } from '../../lib/chat/statedContext';
+import { useAppNavigation } from '../../lib/navigation';
+import type { SavedPattern } from '../../types/history';
+import { AppText, Heading } from '../base/AppText';
+import { Button } from '../base/Button';
+import { Card } from '../base/Card';
+import { Column } from '../base/Layout';
+import { DoctorAdvice } from './DoctorAdvice';
+import { GlossaryText } from './LinkedText';
+import { SavedProtocolCard } from './protocol/SavedProtocolCard';
+
+interface SavedPatternViewProps {
+  savedPattern: SavedPattern;
+  statedProfile?: StatedProfile;
+  onChange: (savedPattern: SavedPattern) => void;
+  /** The evidence for the match. */
+  children: ReactNode;
+}
+
+/** The body of a Find My Pattern or Pain Guide result. */
+export function SavedPatternView({
+  savedPattern,
+  statedProfile = { cautions: [] },
+  onChange,
+  children,
+}: SavedPatternViewProps): ReactElement {
+  const { openScreen } = useAppNavigation();
+  const pattern = patterns.findById(savedPattern.patternId);
+  return (
+    <>
+      <Card>
+        <Column>
+          <AppText variant="captionStrong" color="accent">
+            {savedPattern.conditionName}
+          </AppText>
+          <Heading level={2} variant="pageTitle">
+            {savedPattern.name}
+          </Heading>
+          <AppText variant="caption" color="textSecondary">
+            {savedPattern.chineseName}
+          </AppText>
+        </Column>
+        <GlossaryText text={savedPattern.explanation} />
+        {children}
+        {pattern && (
+          <Button
+            kind="secondary"
+            label="Open the condition protocol"
+            onPress={() =>
+              openScreen('Condition', { id: pattern.condition.id, patternId: pattern.id })
+            }
+          />
+        )}
+      </Card>
+      <DoctorAdvice seeDoctor={savedPattern.seeDoctor} medicineNote={savedPattern.medicineNote} />
+      <SavedProtocolCard
+        savedPlan={savedPattern.personalPlan}
+        protocol={pattern?.protocol}
+        context={getStatedContext(statedProfile, pattern?.condition)}
+        onSave={(personalPlan) => onChange({ ...savedPattern, personalPlan })}
+      />
+    </>
+  );
+}

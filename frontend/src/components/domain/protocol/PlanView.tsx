@@ -1,0 +1,92 @@
+import { formatSlug } from '@fragrant-path/knowledge/formatting';
+import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
+import type { Plan } from '@fragrant-path/knowledge/schemas/plan';
+import type { ReactElement, ReactNode } from 'react';
+import { describeRecipient, describeUnsuitableGroups } from '../../../lib/planText';
+import type { PersonalPlan } from '../../../types/history';
+import { AppText, Heading } from '../../base/AppText';
+import { Banner } from '../../base/Banner';
+import { Panel } from '../../base/Card';
+import { Divider } from '../../base/ItemList';
+import { Column } from '../../base/Layout';
+import { LabelledValue, TextList } from '../../base/TextList';
+import { PlanAcupoints } from './PlanAcupoints';
+import { PlanRecipe, type SubstituteHandler } from './PlanRecipe';
+
+interface PlanViewProps {
+  personalPlan: PersonalPlan;
+  bottlePicker?: ReactNode;
+  onSubstitute?: SubstituteHandler;
+}
+
+function NoRecipeNotice({ plan }: { plan: Plan }): ReactElement {
+  if (plan.profile.ageYears < MIN_AGE_YEARS) {
+    return (
+      <Banner
+        tone="danger"
+        icon="prohibited"
+        title={`No essential oils under ${MIN_AGE_YEARS} years`}
+        message="Please ask a doctor or nurse about a child this young."
+      />
+    );
+  }
+  return (
+    <Banner
+      icon="prohibited"
+      title="No oil recipe suits this person"
+      message="We found no suitable oil of like nature and action, so use none."
+    />
+  );
+}
+
+function PlanSteps({ plan }: { plan: Plan }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Heading level={3}>{`Method: ${formatSlug(plan.method).toLowerCase()}`}</Heading>
+      <TextList items={plan.steps} isOrdered />
+      <LabelledValue label="How often">{plan.frequency}</LabelledValue>
+      <LabelledValue label="For how long">{plan.duration}</LabelledValue>
+    </Column>
+  );
+}
+
+export function PlanView({
+  personalPlan,
+  bottlePicker,
+  onSubstitute,
+}: PlanViewProps): ReactElement {
+  const { plan } = personalPlan;
+  return (
+    <Column gap="lg">
+      <Panel>
+        <AppText variant="bodyStrong">{`For ${describeRecipient(personalPlan)}`}</AppText>
+        <AppText variant="caption">{describeUnsuitableGroups(plan.unsuitableFor)}</AppText>
+      </Panel>
+      {plan.oils.length === 0 ? (
+        <NoRecipeNotice plan={plan} />
+      ) : (
+        <>
+          {bottlePicker}
+          <PlanRecipe plan={plan} onSubstitute={onSubstitute} />
+          <Divider />
+          <PlanSteps plan={plan} />
+          <Divider />
+        </>
+      )}
+      {plan.acupoints.length > 0 && <PlanAcupoints plan={plan} />}
+      {plan.leftOut.length > 0 && (
+        <Banner tone="danger" icon="prohibited" title="Left out">
+          <TextList
+            variant="caption"
+            items={plan.leftOut.map(({ name, reason }) => `${name}. ${reason}`)}
+          />
+        </Banner>
+      )}
+      {plan.cautions.length > 0 && (
+        <Banner icon="shield" title="Use it safely">
+          <TextList variant="caption" items={plan.cautions} />
+        </Banner>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,12 @@
+import { MAX_DILUTION_PCT } from '@fragrant-path/knowledge/recipes/limits';
+import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
+
+export function describeSkinLimit(oil: Oil): string {
+  if (oil.hazardous) return 'Do not use it at any strength.';
+  if (oil.kind === 'blend') return `${oil.maxDermalPct}%, worked out from its oils.`;
+  if (oil.limitBasis === 'own-precaution')
+    return `${oil.maxDermalPct}%, our own precaution: we found no published limit.`;
+  const ceilingNote =
+    oil.maxDermalPct > MAX_DILUTION_PCT ? ` Our recipes never go above ${MAX_DILUTION_PCT}%.` : '';
+  return `${oil.maxDermalPct}%, published by Tisserand and Young.${ceilingNote}`;
+}

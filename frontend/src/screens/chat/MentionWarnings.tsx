@@ -1,0 +1,31 @@
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
+import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
+import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
+import { oils } from '@fragrant-path/knowledge/library/oils';
+import type { Mention } from '@fragrant-path/knowledge/mentions/types';
+import { findExclusionReason } from '@fragrant-path/knowledge/recipes/screening';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/base/Banner';
+import { TextList } from '../../components/base/TextList';
+import { useActivePerson } from '../../store/personStore';
+import type { Person } from '../../types/records';
+
+function listWarnings({ type, id }: Mention, person: Person): string[] {
+  if (type !== 'oil' && type !== 'acupoint') return [];
+  const item = type === 'oil' ? oils.getById(id) : acupoints.getById(id);
+  const reason = findExclusionReason(item, person);
+  return reason ? [`${'code' in item ? formatAcupointName(item) : item.name}. ${reason}`] : [];
+}
+
+/** The backend never sees the selected person, so the device screens what an answer names. */
+export function MentionWarnings({ mentions }: { mentions: Mention[] }): ReactElement | null {
+  const person = useActivePerson();
+  if (!person) return null;
+  const warnings = removeDuplicates(mentions.flatMap((mention) => listWarnings(mention, person)));
+  if (warnings.length === 0) return null;
+  return (
+    <Banner tone="danger" icon="prohibited" title={`Not suitable for ${person.name}`}>
+      <TextList variant="caption" items={warnings} />
+    </Banner>
+  );
+}

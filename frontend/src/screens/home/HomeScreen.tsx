@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/base/AppText';
+import { Section } from '../../components/base/Card';
+import { Icon } from '../../components/base/Icon';
+import { Column, Grid } from '../../components/base/Layout';
+import { Touchable } from '../../components/base/Touchable';
+import { useAppNavigation } from '../../lib/navigation';
+import { TOOLS } from '../../lib/tools';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { HomeHero } from './HomeHero';
+import { HomeTile, type HomeTileProps } from './HomeTile';
+import { RecentResults } from './RecentResults';
+
+const LIBRARY_TILES: HomeTileProps[] = [
+  {
+    title: 'Conditions',
+    caption: 'Start from a complaint',
+    icon: 'yinYang',
+    screenName: 'BodySystems',
+  },
+  { title: 'Oils', caption: 'Singles and blends', icon: 'drop', screenName: 'Oils' },
+  { title: 'Acupoints', caption: 'Find the exact spot', icon: 'target', screenName: 'Acupoints' },
+  { title: 'Wellness', caption: 'Massage, food, habits', icon: 'leaf', screenName: 'Wellness' },
+];
+
+export function HomeScreen(): ReactElement {
+  const { openScreen } = useAppNavigation();
+  return (
+    <ScrollView>
+      <HomeHero />
+      <Column gap="xl" style={styles.content}>
+        <Touchable onPress={() => openScreen('Safety')} style={styles.safetyLink}>
+          <Icon name="shield" color="warning" />
+          <Column isFlexible>
+            <AppText variant="captionStrong" color="warning">
+              Safety and first aid
+            </AppText>
+            <AppText variant="caption">Always dilute oils. Never swallow them.</AppText>
+          </Column>
+          <Icon name="chevronRight" size={18} color="warning" />
+        </Touchable>
+        <Section title="Library">
+          <Grid>
+            {LIBRARY_TILES.map((tile) => (
+              <HomeTile key={tile.title} {...tile} />
+            ))}
+          </Grid>
+        </Section>
+        <Section title="Guidance">
+          <Grid>
+            {Object.values(TOOLS).map(({ name, caption, icon, startScreen }) => (
+              <HomeTile
+                key={name}
+                title={name}
+                caption={caption}
+                icon={icon}
+                screenName={startScreen}
+              />
+            ))}
+          </Grid>
+        </Section>
+        <RecentResults />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { marginTop: -spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
+  safetyLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.warningTint,
+  },
+});
