@@ -1,3 +1,20 @@
 import type { Plate } from '../../types';
+import { createAbdomenPlate } from './abdomen';
+import { createChestPlate } from './chest';
+import { createFacePlate } from './face';
+import { createHeadSidePlate } from './headSide';
+import { createHeadTopPlate } from './headTop';
+import { createLowerBackPlate } from './lowerBack';
+import { createNapePlate } from './nape';
+import { createUpperBackPlate } from './upperBack';
 
-export const headAndTrunkPlateFactories: (() => Plate)[] = [];
+export const headAndTrunkPlateFactories: (() => Plate)[] = [
+  createFacePlate,
+  createHeadSidePlate,
+  createHeadTopPlate,
+  createNapePlate,
+  createChestPlate,
+  createAbdomenPlate,
+  createUpperBackPlate,
+  createLowerBackPlate,
+];

@@ -1,0 +1,77 @@
+import { createViewBox } from '../../geometry';
+import { addMirroredPaths, traceCurve } from '../../paths';
+import {
+  addMirroredDots,
+  defineLandmarks,
+  placeAlong,
+  placeAt,
+  placeBetween,
+  placeFrom,
+} from '../../placements';
+import type { Plate } from '../../types';
+import { createFaceLayers } from './faceArtwork';
+
+const SOCKET_RIM = '98,190 107,198 120,201 134,197';
+
+export function createFacePlate(): Plate {
+  const landmarks = defineLandmarks({
+    glabella: ['spot between the eyebrows', 160, 157],
+    hairline: ['front hairline', 160, 79],
+    browHead: ['inner end of the eyebrow', 139, 157],
+    otherBrowHead: ['other eyebrow', 181, 157],
+    browMiddle: ['middle of the eyebrow', 200, 152],
+    browTail: ['outer end of the eyebrow', 93, 159],
+    pupil: ['pupil', 200, 180],
+    innerEyeCorner: ['inner corner of the eye', 139, 184],
+    socketRim: ['rim of the eye socket', 200, 201],
+    infraorbitalPit: ['small pit below the pupil', 120, 210],
+    smileLineTop: ['top of the smile line', 179, 214],
+    smileLine: ['smile line', 133, 228],
+    nostrilFlare: ['flare of the nostril', 180, 228],
+    noseBase: ['base of the nose', 160, 239],
+    upperLip: ['upper lip', 160, 259],
+    mouthCorner: ['corner of the mouth', 192, 266],
+  });
+  const forehead = { from: landmarks.glabella, to: landmarks.hairline, cun: 3 };
+  const abovePupil = { landmarks: [landmarks.pupil] };
+
+  return {
+    id: 'face',
+    title: 'Face',
+    caption: 'Face from the front, looking straight ahead.',
+    viewBox: createViewBox(380),
+    locator: { side: 'front', position: [160, 52] },
+    layers: [
+      ...createFaceLayers(),
+      { role: 'guide', paths: addMirroredPaths([traceCurve(SOCKET_RIM)]) },
+    ],
+    landmarks,
+    scales: { forehead },
+    placements: {
+      '1010.08': placeAlong(forehead, 0.3),
+      'EX-HN3': placeBetween(landmarks.browHead, landmarks.otherBrowHead, [1, 2]),
+      BL2: addMirroredDots(placeAt(landmarks.browHead, { landmarks: [landmarks.innerEyeCorner] })),
+      GB14: addMirroredDots(
+        placeFrom(
+          landmarks.browMiddle,
+          [{ scale: forehead, cun: 1, toward: 'up', wording: 'up' }],
+          abovePupil,
+        ),
+      ),
+      'EX-HN4': addMirroredDots(placeAt(landmarks.browMiddle, abovePupil)),
+      TE23: addMirroredDots(placeAt(landmarks.browTail)),
+      ST2: addMirroredDots(
+        placeAt(landmarks.infraorbitalPit, { landmarks: [landmarks.socketRim] }),
+      ),
+      'EX-HN8': addMirroredDots(placeAt(landmarks.smileLineTop)),
+      LI20: addMirroredDots(placeAt(landmarks.smileLine, { landmarks: [landmarks.nostrilFlare] })),
+      GV26: placeBetween(landmarks.noseBase, landmarks.upperLip, [1, 2]),
+      '1010.20': addMirroredDots(
+        placeFrom(landmarks.mouthCorner, [
+          { scale: forehead, cun: 0.4, toward: 'down', wording: 'down' },
+          { scale: forehead, cun: 0.5, toward: 'left', wording: 'towards the midline' },
+        ]),
+      ),
+    },
+  };
+}

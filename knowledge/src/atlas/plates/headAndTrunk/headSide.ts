@@ -1,0 +1,137 @@
+import { createViewBox, interpolate } from '../../geometry';
+import { traceCurve, traceEllipse, traceShape } from '../../paths';
+import { defineLandmarks, placeAt, placeBetween, placeFrom } from '../../placements';
+import type { Layer, Plate } from '../../types';
+import { placeOneFingerFrom } from './steps';
+
+const HEAD = `104,430 124,384 128,350 121,320 106,307 78,305 59,299 52,286 54,271 47,261 49,252!
+  43,245 46,236 46,228 35,223 29,213 36,198 48,178 53,166 50,150 52,120 62,86 100,52 170,38 240,62
+  275,130 266,195 246,240 239,280 246,325 272,368 312,430`;
+const HAIR = `62,86! 64,68 88,43 128,27 176,24 226,36 266,66 287,112 287,160 272,204 255,234 243,256!
+  230,242 219,216 213,186 205,163 186,153 167,159 158,174 154,186! 146,184! 140,166 126,146 116,120
+  108,94! 86,86`;
+const HAIR_STRANDS = [
+  '82,68 118,45 166,38 212,46',
+  '112,70 152,56 204,60 250,84 272,122',
+  '128,102 164,83 210,88 248,118 262,164',
+  '142,138 156,124 172,118',
+  '204,120 232,146 244,180 243,208',
+];
+const EAR =
+  '164,180 169,167 183,160 197,165 204,181 201,201 191,217 183,228 174,231 167,225 165,215';
+const CONCHA = '168,188 177,185 186,190 186,201 179,206 174,207 171,213 167,211 168,204 171,198';
+const EAR_FOLDS = [
+  '177,190 170,184 173,172 183,166 194,170 199,182 196,198 190,209',
+  '180,172 188,178 192,190 188,204 180,211',
+  '176,181 182,181 188,185',
+];
+const TRAGUS = '166,187 168,192 171,198 168,204 167,210 171,213 174,207 179,206';
+const CHEEKBONE = `96,160! 102,160! 104,176 112,186 136,188 160,188! 160,194! 146,194 132,197 116,203 102,212
+  88,208 78,196! 92,190 98,177`;
+const JAWBONE = `153,196 158,200 157,218 158,246 153,265 132,279 100,293 72,299 60,291 62,275! 92,266
+  114,254 119,232 117,210! 126,215 135,218 144,211 148,200`;
+const MASTOID = '204,196! 207,212 201,228 194,234 189,226 190,214!';
+const MASSETER = '100,213! 116,205 128,203! 142,226 153,258 140,271 119,280! 110,248';
+const NECK_MUSCLES = [
+  '190,232! 206,226 220,220! 206,278 172,342 150,392! 128,392! 152,330 176,274',
+  '240,238! 230,275 228,325 222,380! 268,378! 242,328 236,282',
+];
+const EYEBROW = '56,156! 59,150 76,147 89,150 98,157! 87,154 75,153';
+const EYE = '66,172! 75,170 88,176! 78,181 67,181! 65.5,177';
+const LASH_LINE = '61,169! 67,170 76,168.5 91,176! 76,171.5 66,173.5';
+const NOSTRIL = '40,220! 46,218 53,221! 46,222';
+const LIPS = ['45,240! 43,245 49,252! 67,253! 55,245', '49,252! 46.5,259 51,266! 59,261 67,253!'];
+const CREASES = [
+  '66,166 76,164 87,169',
+  '69,186 77,186 85,182',
+  '62,216 69,232 73,247',
+  '106,307 132,292 152,274',
+];
+const NOSE_WING = '52,206 59,211 60,219 55,224';
+
+function createLayers(): Layer[] {
+  return [
+    { role: 'skin', paths: [traceCurve(HEAD)] },
+    { role: 'bone', paths: [CHEEKBONE, JAWBONE, MASTOID].map(traceShape) },
+    { role: 'muscle', paths: [MASSETER, ...NECK_MUSCLES].map(traceShape) },
+    { role: 'hair', paths: [HAIR, EYEBROW].map(traceShape) },
+    { role: 'hair', paths: HAIR_STRANDS.map(traceCurve) },
+    { role: 'skin', paths: [traceCurve(EAR)] },
+    { role: 'shading', paths: [traceShape(CONCHA), traceEllipse([174, 198], 4, 6)] },
+    { role: 'eye', paths: [traceShape(EYE)] },
+    {
+      role: 'pupil',
+      paths: [traceEllipse([70, 176], 3.4, 5), ...[LASH_LINE, NOSTRIL].map(traceShape)],
+    },
+    { role: 'lip', paths: LIPS.map(traceShape) },
+    { role: 'crease', paths: [...CREASES, ...EAR_FOLDS].map(traceCurve) },
+    { role: 'contour', paths: [TRAGUS, NOSE_WING, '49,252 58,253 68,252'].map(traceCurve) },
+  ];
+}
+
+export function createHeadSidePlate(): Plate {
+  const landmarks = defineLandmarks({
+    glabella: ['spot between the eyebrows', 50, 153],
+    hairline: ['front hairline', 62, 86],
+    hairlineCorner: ['corner of the hairline', 108, 94],
+    hairlineAboveEar: ['hairline above the ear', 185, 153],
+    browTail: ['end of the eyebrow', 98, 157],
+    eyeCorner: ['corner of the eye', 88, 176],
+    beforeTragus: ['dip in front of the ear flap', 162, 198],
+    beforeEarNotch: ['hollow in front of the ear notch', 161, 213],
+    jawJoint: ['jaw joint', 152, 200],
+    jawAngle: ['corner of the jaw', 153, 265],
+    noseBridge: ['bridge of the nose', 53, 166],
+    cheekArch: ['arch of the cheekbone', 122, 193],
+    belowCheekArch: ['hollow under the arch', 134, 206],
+    behindEarlobe: ['pit behind the earlobe', 183, 231],
+    mastoid: ['bony bump', 199, 219],
+    skullHollow: ['hollow under the skull', 235, 226],
+  });
+  const forehead = { from: landmarks.glabella, to: landmarks.hairline, cun: 3 };
+  const browEyeMidpoint = {
+    label: 'spot between brow tail and eye corner',
+    position: interpolate(landmarks.browTail.position, landmarks.eyeCorner.position, 0.5),
+  };
+  const withMouthOpen = {
+    landmarks: [landmarks.jawJoint],
+    posture: 'Open your mouth a little to feel the hollow.',
+  };
+
+  return {
+    id: 'head-side',
+    title: 'Side of the head',
+    caption: 'Left side of the head. The right side has the same points.',
+    viewBox: createViewBox(370),
+    locator: { side: 'front', position: [178, 50] },
+    layers: createLayers(),
+    landmarks: { ...landmarks, browEyeMidpoint },
+    scales: { forehead },
+    placements: {
+      ST8: placeFrom(landmarks.hairlineCorner, [
+        { scale: forehead, cun: 0.5, toward: 'up', wording: 'up' },
+      ]),
+      GB8: placeFrom(landmarks.hairlineAboveEar, [
+        { scale: forehead, cun: 1.5, toward: 'up', wording: 'straight up' },
+      ]),
+      'EX-HN5': placeOneFingerFrom(browEyeMidpoint, {
+        scale: forehead,
+        toward: 'right',
+        wording: 'back',
+      }),
+      SI19: placeAt(landmarks.beforeTragus, withMouthOpen),
+      GB2: placeAt(landmarks.beforeEarNotch, withMouthOpen),
+      ST7: placeAt(landmarks.belowCheekArch, {
+        landmarks: [landmarks.cheekArch],
+        posture: 'Keep your mouth closed.',
+      }),
+      ST6: placeOneFingerFrom(
+        landmarks.jawAngle,
+        { scale: forehead, toward: landmarks.noseBridge, wording: 'forward and up' },
+        { posture: 'Clench your teeth and the muscle bulges here.' },
+      ),
+      TE17: placeAt(landmarks.behindEarlobe, { landmarks: [landmarks.mastoid] }),
+      Anmian: placeBetween(landmarks.behindEarlobe, landmarks.skullHollow, [1, 2]),
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { createTransform, createViewBox } from '../../geometry';
+import { transformLayers } from '../../paths';
+import {
+  addMirroredDots,
+  defineLandmarks,
+  placeAt,
+  placeBetween,
+  placeFrom,
+} from '../../placements';
+import type { Landmark, Placement, Plate } from '../../types';
+import { createBackLayers } from './backArtwork';
+import { defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
+import { createLateralStep } from './steps';
+
+export function createLowerBackPlate(): Plate {
+  const transform = createTransform({ origin: [160, 276], target: [160, 0], scale: 1.1 });
+  const landmarks = {
+    ...defineLandmarks(
+      {
+        iliacCrest: ['top of the hip bone', 226, 495],
+        iliacSpine: ['knob under the dimple', 188, 546],
+        sacralMidline: ['middle of the sacrum', 160, 550],
+        sacralHiatus: ['dip above the tailbone', 160, 592],
+        trochanter: ['knob at the side of the hip', 48, 611],
+      },
+      transform,
+    ),
+    t7: defineSpinousProcess('T7', transform),
+    l4: defineSpinousProcess('L4', transform),
+    belowT11: defineGapBelow('T11', transform),
+    belowT12: defineGapBelow('T12', transform),
+    belowL2: defineGapBelow('L2', transform),
+    belowL4: defineGapBelow('L4', transform),
+  };
+  const { t7, l4, iliacCrest, iliacSpine, sacralMidline } = landmarks;
+  const back = defineBackScale(transform);
+  const placeBeside = (origin: Landmark, references: Landmark[]): Placement =>
+    addMirroredDots(
+      placeFrom(origin, [createLateralStep(back, 1.5, 'left')], { landmarks: references }),
+    );
+
+  return {
+    id: 'lower-back',
+    title: 'Lower back and buttock',
+    caption: 'Lower back and buttocks, with T7 and L4 outlined. You need another person.',
+    viewBox: createViewBox(460),
+    locator: { side: 'back', position: [160, 235] },
+    layers: transformLayers(createBackLayers(), transform),
+    landmarks,
+    scales: { back },
+    placements: {
+      BL20: placeBeside(landmarks.belowT11, [t7, l4]),
+      BL21: placeBeside(landmarks.belowT12, [t7, l4]),
+      BL23: placeBeside(landmarks.belowL2, [l4, iliacCrest]),
+      BL25: placeBeside(landmarks.belowL4, [l4, iliacCrest]),
+      BL28: placeBeside(sacralMidline, [l4, iliacSpine]),
+      BL32: addMirroredDots(placeBetween(iliacSpine, sacralMidline, [1, 2], { landmarks: [l4] })),
+      'EX-B7': addMirroredDots(
+        placeFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')], { landmarks: [l4] }),
+      ),
+      GB30: addMirroredDots(
+        placeBetween(landmarks.trochanter, landmarks.sacralHiatus, [1, 3], {
+          posture: 'Lie on your side with the upper hip and knee bent.',
+        }),
+      ),
+      GV3: placeAt(landmarks.belowL4, { landmarks: [l4, iliacCrest] }),
+      GV4: placeAt(landmarks.belowL2, { landmarks: [l4] }),
+    },
+  };
+}

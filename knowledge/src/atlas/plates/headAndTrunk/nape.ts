@@ -1,0 +1,53 @@
+import { createTransform, createViewBox } from '../../geometry';
+import { transformLayers } from '../../paths';
+import {
+  addMirroredDots,
+  defineLandmarks,
+  placeAt,
+  placeBetween,
+  placeFrom,
+} from '../../placements';
+import type { Plate } from '../../types';
+import { createBackLayers } from './backArtwork';
+import { defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
+import { createLateralStep } from './steps';
+
+export function createNapePlate(): Plate {
+  const transform = createTransform({ origin: [160, 0], target: [160, 22], scale: 1.16 });
+  const landmarks = {
+    ...defineLandmarks(
+      {
+        skullHollow: ['hollow under the skull', 137, 116],
+        mastoid: ['bump behind the ear', 202, 114],
+        trapeziusEdge: ['outer edge of the neck muscle', 180, 131.4],
+        shoulderTip: ['bony tip of the shoulder', 32, 214],
+      },
+      transform,
+    ),
+    c2: defineSpinousProcess('C2', transform),
+    c7: defineSpinousProcess('C7', transform),
+    belowC7: defineGapBelow('C7', transform),
+  };
+  const back = defineBackScale(transform);
+  const withHeadBowed = { landmarks: [landmarks.c7], posture: 'Bow your head and C7 stands out.' };
+
+  return {
+    id: 'nape',
+    title: 'Nape and shoulders',
+    caption: 'Neck and shoulders from behind. C7 is the big bump at the base of the neck.',
+    viewBox: createViewBox(340),
+    locator: { side: 'back', position: [160, 90] },
+    layers: transformLayers(createBackLayers(), transform),
+    landmarks,
+    scales: { back },
+    placements: {
+      GB20: addMirroredDots(placeAt(landmarks.skullHollow, { landmarks: [landmarks.mastoid] })),
+      BL10: addMirroredDots(placeAt(landmarks.trapeziusEdge, { landmarks: [landmarks.c2] })),
+      GB21: addMirroredDots(placeBetween(landmarks.c7, landmarks.shoulderTip, [1, 2])),
+      'EX-B1': addMirroredDots(
+        placeFrom(landmarks.belowC7, [createLateralStep(back, 0.5, 'right')], withHeadBowed),
+      ),
+      GV14: placeAt(landmarks.belowC7, withHeadBowed),
+    },
+  };
+}
