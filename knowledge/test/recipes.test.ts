@@ -135,6 +135,11 @@ describe('buildPlan', () => {
     ]);
   });
 
+  test('keeps the cautions of a protocol whose steps are replaced', () => {
+    const protocol = createProtocol({ areas: ['abdomen'], cautions: ['Authored caution.'] });
+    expect(buildPlan(protocol, PREGNANT, 30).cautions).toContain('Authored caution.');
+  });
+
   test('halves the bath amount for a child', () => {
     const plan = buildPlan(createProtocol({ method: 'bath' }), { ageYears: 8, cautions: [] }, 30);
     expect(plan.steps[0]).toContain('1 teaspoon of the blend');

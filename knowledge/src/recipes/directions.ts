@@ -19,6 +19,9 @@ const NO_RESTRICTION: Screenable = { avoid: [] };
 const INHALATION_RESTRICTION: Screenable = { minAgeYears: 6, avoid: ['asthma'] };
 const AREA_RESTRICTIONS: Partial<Record<ApplicationArea, Screenable>> = {
   face: { minAgeYears: 10, avoid: ['asthma'] },
+  // A small child's hands go into the mouth and eyes, and oil on the scalp runs onto the face.
+  hands: { minAgeYears: 6, avoid: [] },
+  scalp: { minAgeYears: 6, avoid: [] },
   chest: { avoid: ['breastfeeding', 'asthma'] },
   abdomen: { avoid: ['pregnancy'] },
   'lower-back': { avoid: ['pregnancy'] },
@@ -108,7 +111,10 @@ function screenUsage(usage: Usage, profile: Profile): Pick<Usage, 'method' | 'ar
 }
 
 export function getDirections(usage: Usage, profile: Profile, recipeOils: SingleOil[]): Directions {
-  const cautions = profile.cautions.map((caution) => PERSONAL_CAUTIONS[caution]);
+  const cautions = [
+    ...(usage.cautions ?? []),
+    ...profile.cautions.map((caution) => PERSONAL_CAUTIONS[caution]),
+  ];
   if (recipeOils.length === 0)
     return { method: usage.method, steps: [], cautions, restrictions: [] };
 

@@ -8,6 +8,8 @@ export const usageSchema = z.strictObject({
   areas: z.array(z.enum(APPLICATION_AREAS)).min(1),
   /** Steps name no oil, point or amount, because screening changes those per person. */
   steps: z.array(textSchema).min(2).max(5),
+  /** Warnings specific to this protocol. Unlike `steps`, they are shown to every person. */
+  cautions: z.array(textSchema).optional(),
   frequency: textSchema,
   duration: textSchema,
   dilutionPct: z.number().min(0.5).max(5),
