@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import type { Option } from './Chip';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
@@ -49,6 +50,34 @@ export function ChoiceCard({
         {isSelected && <Icon name="check" size={14} color="textInverse" />}
       </View>
     </Touchable>
+  );
+}
+
+interface RadioCardsProps<Value> {
+  label: string;
+  options: readonly (Option<Value> & { description?: string })[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function RadioCards<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: RadioCardsProps<Value>): ReactElement {
+  return (
+    <Column gap="md" role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <ChoiceCard
+          key={option.label}
+          title={option.label}
+          description={option.description}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Column>
   );
 }
 

@@ -111,7 +111,18 @@ export function ScrollBody({
   );
 }
 
+/** A notice beside ScrollBody that stays in view, and scrolls by itself at large text sizes. */
+export function PinnedNotice({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollBody style={styles.notice} contentContainerStyle={styles.noticeContent}>
+      {children}
+    </ScrollBody>
+  );
+}
+
 const styles = StyleSheet.create({
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
+  noticeContent: { paddingTop: spacing.md, paddingBottom: spacing.md },
   screen: { flex: 1 },
   stackHeader: {
     paddingHorizontal: spacing.sm,

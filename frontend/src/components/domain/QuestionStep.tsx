@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { AppText, Heading } from '../base/AppText';
 import { Button } from '../base/Button';
 import { Column, Row } from '../base/Layout';
-import { ScrollBody, StackScreen } from '../base/Screen';
+import { PinnedNotice, ScrollBody, StackScreen } from '../base/Screen';
 import { StepProgress } from '../base/StepProgress';
 import { useAnnouncement } from '../base/useAnnouncement';
 
@@ -50,21 +50,18 @@ export function QuestionStep({
 
   const isLastStep = stepIndex === stepCount - 1;
   const footer = (
-    <>
-      {notice}
-      <Row>
-        {stepIndex > 0 && (
-          <Button kind="quiet" label="Previous" onPress={() => onChangeStep(stepIndex - 1)} />
-        )}
-        <Column isFlexible>
-          <Button
-            label={isLastStep ? 'See result' : 'Next'}
-            isDisabled={!canContinue}
-            onPress={isLastStep ? onSubmit : () => onChangeStep(stepIndex + 1)}
-          />
-        </Column>
-      </Row>
-    </>
+    <Row>
+      {stepIndex > 0 && (
+        <Button kind="quiet" label="Previous" onPress={() => onChangeStep(stepIndex - 1)} />
+      )}
+      <Column isFlexible>
+        <Button
+          label={isLastStep ? 'See result' : 'Next'}
+          isDisabled={!canContinue}
+          onPress={isLastStep ? onSubmit : () => onChangeStep(stepIndex + 1)}
+        />
+      </Column>
+    </Row>
   );
   return (
     <StackScreen title={title} background="surface" footer={footer}>
@@ -80,6 +77,7 @@ export function QuestionStep({
         </Column>
         {children}
       </ScrollBody>
+      {notice ? <PinnedNotice>{notice}</PinnedNotice> : null}
     </StackScreen>
   );
 }

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/base/Banner';
-import { ScrollBody } from '../../components/base/Screen';
+import { PinnedNotice } from '../../components/base/Screen';
 import { RedFlagBanner } from '../../components/domain/UrgentBanner';
-import { spacing } from '../../theme/tokens';
 
-/** Pinned above the transcript. Nothing can be sent, so red flags are found in the draft. */
+/** Nothing can be sent, so red flags are found in the draft. */
 export function OfflineNotice({ draft }: { draft: string }): ReactElement {
   return (
-    <ScrollBody style={styles.notice} contentContainerStyle={styles.content}>
+    <PinnedNotice>
       <RedFlagBanner text={draft} />
       <Banner
         isAlert
@@ -16,11 +14,6 @@ export function OfflineNotice({ draft }: { draft: string }): ReactElement {
         title="Needs a connection"
         message="Oils, conditions, points and Pain Guide still work offline."
       />
-    </ScrollBody>
+    </PinnedNotice>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '80%' },
-  content: { paddingBottom: spacing.sm },
-});
