@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { EXPO_CLI_PATH, OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
+
+const PROJECT_ROOT = path.join(__dirname, '..');
+
+/** Makes a production export of an Expo project, given relative to the root, and returns its directory. */
+export function exportApp(
+  projectPath: string,
+  platform: 'web' | 'android' | 'ios',
+  environment: Record<string, string> = {},
+): string {
+  const projectDirectory = path.join(PROJECT_ROOT, projectPath);
+  const outputDirectory = path.join(projectDirectory, 'dist', platform);
+  // React Native ships no Hermes compiler for Linux on Arm.
+  const bytecodeFlags =
+    process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  execFileSync(
+    process.execPath,
+    [
+      EXPO_CLI_PATH,
+      'export',
+      '--platform',
+      platform,
+      '--output-dir',
+      outputDirectory,
+      ...bytecodeFlags,
+    ],
+    {
+      cwd: projectDirectory,
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, ...environment },
+    },
+  );
+  return outputDirectory;
+}
