@@ -1,1 +1,4 @@
 export { library } from './library/library';
+export { makeRecipe } from './recipes/makeRecipe';
+export { findRedFlags } from './redFlags/findRedFlags';
+export { search } from './search/search';

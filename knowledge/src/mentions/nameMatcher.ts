@@ -1,0 +1,75 @@
+import { foldText } from '../acupoints/foldText';
+import type { ContentReference } from '../taxonomy';
+import type { Mention } from './types';
+
+export interface NameEntry extends ContentReference {
+  name: string;
+  /** A case-sensitive prefix that the matched text must have, such as "L" or "IBS". */
+  requiredPrefix?: string;
+}
+
+/** Chinese has no word separators, so each character is a token. */
+const TOKEN = /[a-z\d]+|[\u3400-\u9fff]/g;
+const NAME_SEPARATOR = /^(?: *|[-'’]| × ?)$/;
+const CONTEXT_LENGTH = 30;
+
+/** Sorts into text order; of overlapping spans, the leftmost and then the longest is kept. */
+export function removeOverlaps<Span extends { start: number; end: number }>(spans: Span[]): Span[] {
+  let previousEnd = 0;
+  return [...spans]
+    .sort((left, right) => left.start - right.start || right.end - left.end)
+    .filter(({ start, end }) => {
+      if (start < previousEnd) return false;
+      previousEnd = end;
+      return true;
+    });
+}
+
+/** Returns the folded text of `mention` and of its surroundings. */
+export function getContext(
+  text: string,
+  { start, end }: Mention,
+): { before: string; name: string; after: string } {
+  return {
+    before: foldText(text.slice(Math.max(0, start - CONTEXT_LENGTH), start)),
+    name: foldText(text.slice(start, end)),
+    after: foldText(text.slice(end, end + CONTEXT_LENGTH)),
+  };
+}
+
+/**
+ * Creates a function that finds the names of `entries` as whole words, in text order and without
+ * overlaps. Of entries with the same name, the first wins.
+ */
+export function createNameMatcher(entries: readonly NameEntry[]): (text: string) => Mention[] {
+  const entriesByKey = new Map<string, NameEntry>();
+  const keyPrefixes = new Set<string>();
+  for (const entry of entries) {
+    const tokens = foldText(entry.name).match(TOKEN) ?? [];
+    tokens.forEach((_, index) => keyPrefixes.add(tokens.slice(0, index).join(' ')));
+    for (const key of [tokens.join(' '), tokens.join('')]) {
+      if (!entriesByKey.has(key)) entriesByKey.set(key, entry);
+    }
+  }
+
+  return (text) => {
+    const foldedText = foldText(text);
+    const mentions: Mention[] = [];
+    let partialNames: { key: string; start: number }[] = [];
+    let end = 0;
+    for (const { 0: token, index } of foldedText.matchAll(TOKEN)) {
+      if (!NAME_SEPARATOR.test(foldedText.slice(end, index))) partialNames = [];
+      end = index + token.length;
+      const candidates = partialNames.map(({ key, start }) => ({ key: `${key} ${token}`, start }));
+      candidates.push({ key: token, start: index });
+      for (const { key, start } of candidates) {
+        const entry = entriesByKey.get(key);
+        if (entry && text.startsWith(entry.requiredPrefix ?? '', start)) {
+          mentions.push({ type: entry.type, id: entry.id, start, end });
+        }
+      }
+      partialNames = candidates.filter(({ key }) => keyPrefixes.has(key));
+    }
+    return removeOverlaps(mentions);
+  };
+}
