@@ -1,0 +1,41 @@
+import { createViewBox } from '../../geometry';
+import { transformLayers } from '../../paths';
+import { defineLandmarks, placeAlong, placeAt, placeBetween } from '../../placements';
+import type { Plate } from '../../types';
+import { createInnerLegLayers, INNER_ANKLE_LANDMARKS } from './innerLegArtwork';
+import { transformToFootPlate } from './legProfileArtwork';
+
+export function createFootInnerPlate(): Plate {
+  const landmarks = defineLandmarks(
+    {
+      ...INNER_ANKLE_LANDMARKS,
+      sole: ['sole', 234, 644],
+      archBump: ['bony bump of the arch', 184, 600],
+      archHollow: ['hollow under the bump', 183, 618],
+      bigToeJoint: ['big toe’s large joint', 77, 623],
+      jointHollow: ['dip behind the joint', 103, 631],
+      metatarsalBase: ['base of the long bone', 141, 599],
+      metatarsalHollow: ['hollow under the bone', 131, 620],
+    },
+    transformToFootPlate,
+  );
+  const ankleHeight = { from: landmarks.innerAnkle, to: landmarks.sole, cun: 3 };
+
+  return {
+    id: 'foot-inner',
+    title: 'Inner foot and ankle',
+    caption: 'Right foot, inner side. The dashed line is where the sole meets the upper skin.',
+    viewBox: createViewBox(320),
+    locator: { side: 'front', position: [140, 508] },
+    layers: transformLayers(createInnerLegLayers(), transformToFootPlate),
+    landmarks,
+    scales: { ankleHeight },
+    placements: {
+      SP3: placeAt(landmarks.jointHollow, { landmarks: [landmarks.bigToeJoint] }),
+      SP4: placeAt(landmarks.metatarsalHollow, { landmarks: [landmarks.metatarsalBase] }),
+      KI2: placeAt(landmarks.archHollow, { landmarks: [landmarks.archBump] }),
+      KI3: placeBetween(landmarks.innerAnkle, landmarks.achillesTendon, [1, 2]),
+      KI6: placeAlong(ankleHeight, 1),
+    },
+  };
+}
