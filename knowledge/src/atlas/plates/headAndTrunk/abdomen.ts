@@ -13,7 +13,7 @@ import { createFrontLayers, defineChestScale } from './frontArtwork';
 import { createLateralStep } from './steps';
 
 export function createAbdomenPlate(): Plate {
-  const transform = createTransform({ origin: [160, 316], target: [160, 0], scale: 1.36 });
+  const transform = createTransform({ origin: [160, 308], target: [160, 0], scale: 1.36 });
   const landmarks = defineLandmarks(
     {
       navel: ['navel', 160, 466],
@@ -37,14 +37,14 @@ export function createAbdomenPlate(): Plate {
     id: 'abdomen',
     title: 'Abdomen',
     caption: 'Abdomen from the front, lying on your back.',
-    viewBox: createViewBox(372),
+    viewBox: createViewBox(382),
     locator: { side: 'front', position: [160, 226] },
     layers: transformLayers(createFrontLayers(), transform),
     landmarks,
     scales: { chest, upperAbdomen, lowerAbdomen },
     placements: {
-      CV12: placeAlong(upperAbdomen, 4),
       CV9: placeAlong(upperAbdomen, 1),
+      CV12: placeAlong(upperAbdomen, 4),
       CV6: placeAlong(lowerAbdomen, 1.5, { landmarks: [pubicBone] }),
       CV4: placeAlong(lowerAbdomen, 3, { landmarks: [pubicBone] }),
       CV3: placeAlong(lowerAbdomen, 4),

@@ -1,5 +1,5 @@
 import { createViewBox } from '../../geometry';
-import { addMirroredPaths, traceCurve } from '../../paths';
+import { addMirroredPaths, traceShape } from '../../paths';
 import {
   addMirroredDots,
   defineLandmarks,
@@ -11,7 +11,7 @@ import {
 import type { Plate } from '../../types';
 import { createFaceLayers } from './faceArtwork';
 
-const SOCKET_RIM = '98,190 107,198 120,201 134,197';
+const SOCKET_RIM = '98,189! 107,197 120,200 131,198 138,193! 132,199.5 120,202.5 106,199';
 
 export function createFacePlate(): Plate {
   const landmarks = defineLandmarks({
@@ -19,18 +19,18 @@ export function createFacePlate(): Plate {
     hairline: ['front hairline', 160, 79],
     browHead: ['inner end of the eyebrow', 139, 157],
     otherBrowHead: ['other eyebrow', 181, 157],
-    browMiddle: ['middle of the eyebrow', 200, 152],
+    browMiddle: ['middle of the eyebrow', 200, 153],
     browTail: ['outer end of the eyebrow', 93, 159],
-    pupil: ['pupil', 200, 180],
+    pupil: ['pupil', 120, 180],
     innerEyeCorner: ['inner corner of the eye', 139, 184],
     socketRim: ['rim of the eye socket', 200, 201],
     infraorbitalPit: ['small pit below the pupil', 120, 210],
     smileLineTop: ['top of the smile line', 179, 214],
-    smileLine: ['smile line', 133, 228],
-    nostrilFlare: ['flare of the nostril', 180, 228],
+    smileLine: ['smile line', 132, 229],
+    nostrilFlare: ['flare of the nostril', 181, 229],
     noseBase: ['base of the nose', 160, 239],
-    upperLip: ['upper lip', 160, 259],
-    mouthCorner: ['corner of the mouth', 192, 266],
+    upperLip: ['upper lip', 160, 260],
+    mouthCorner: ['corner of the mouth', 193, 266],
   });
   const forehead = { from: landmarks.glabella, to: landmarks.hairline, cun: 3 };
   const abovePupil = { landmarks: [landmarks.pupil] };
@@ -43,14 +43,14 @@ export function createFacePlate(): Plate {
     locator: { side: 'front', position: [160, 52] },
     layers: [
       ...createFaceLayers(),
-      { role: 'guide', paths: addMirroredPaths([traceCurve(SOCKET_RIM)]) },
+      { role: 'shading', paths: addMirroredPaths([traceShape(SOCKET_RIM)]) },
     ],
     landmarks,
     scales: { forehead },
     placements: {
+      BL2: addMirroredDots(placeAt(landmarks.browHead, { landmarks: [landmarks.innerEyeCorner] })),
       '1010.08': placeAlong(forehead, 0.3),
       'EX-HN3': placeBetween(landmarks.browHead, landmarks.otherBrowHead, [1, 2]),
-      BL2: addMirroredDots(placeAt(landmarks.browHead, { landmarks: [landmarks.innerEyeCorner] })),
       GB14: addMirroredDots(
         placeFrom(
           landmarks.browMiddle,

@@ -8,22 +8,22 @@ import {
   placeFrom,
 } from '../../placements';
 import type { Layer, Plate } from '../../types';
+import { traceHairStrand } from './hairStrands';
 
 const EAR = '68,164 56,160 48,168 48,186 54,204 62,216 72,214';
-const HEAD = '160,50 104,68 72,120 64,180 68,236 80,284 104,320 134,336 160,339';
-const NOSE =
-  '149,322 147,338 141,350 145,357 152,360 160,365 168,360 175,357 179,350 173,338 171,322';
-const HAIR = `160,36 116,45 82,74 63,120 59,168 63,208 71,242! 77,236 88,250! 108,264 134,273 160,275`;
+const HEAD = '160,50 104,68 72,120 65,180 69,236 80,284 102,322 132,343 160,347';
+const NOSE = `151,328 149,339 145,348 149,353 154,357 160,359 166,357 171,353 175,348 171,339
+  169,328`;
+const HAIR = `160,36 116,45 82,74 63,120 59,168 63,212 73,258! 80,251 92,253 110,265 134,273
+  160,275`;
 const HAIR_STRANDS = [
-  '140,258 132,222 131,184',
-  '114,250 102,216 99,182',
-  '88,228 78,204 75,180',
-  '76,146 84,110 104,78',
-  '100,146 108,106 128,68',
-  '130,132 135,96 146,60',
+  '142,268 128,220 126,140 144,78',
+  '118,252 100,196 104,112 140,58',
+  '94,244 76,190 78,110 118,62',
+  '74,222 68,196 67,164 72,134',
 ];
-const EYEBROW = '143,321! 141,315 123,311 106,303 94,292! 103,306 122,317';
-const LASHES = '138,331! 124,329 110,320! 122,331.5';
+const EYEBROW = '143,319! 141,315.5 123,311 106,303 94,292! 103,305 122,315';
+const LASHES = '140,332! 126,330 112,321! 124,332';
 
 function createLayers(): Layer[] {
   return [
@@ -36,24 +36,24 @@ function createLayers(): Layer[] {
       role: 'hair',
       paths: [traceSymmetricShape(HAIR), ...addMirroredPaths([traceShape(EYEBROW)])],
     },
-    { role: 'hair', paths: addMirroredPaths(HAIR_STRANDS.map(traceCurve)) },
+    { role: 'hair', paths: addMirroredPaths(HAIR_STRANDS.map(traceHairStrand)) },
     { role: 'pupil', paths: addMirroredPaths([traceShape(LASHES)]) },
-    { role: 'guide', paths: ['160,36 160,316', '56,160 264,160'].map(traceCurve) },
+    { role: 'guide', paths: ['160,36 160,275', '56,160 264,160'].map(traceCurve) },
   ];
 }
 
 export function createHeadTopPlate(): Plate {
   const landmarks = defineLandmarks({
     hairline: ['front hairline', 160, 275],
-    rightEarTop: ['top of one ear', 56, 160],
-    leftEarTop: ['top of the other', 264, 160],
+    rightEarTop: ['top of the right ear', 56, 160],
+    leftEarTop: ['top of the left ear', 264, 160],
   });
   const { hairline, rightEarTop, leftEarTop } = landmarks;
   const crown = {
     label: 'crown (GV20)',
     position: interpolate(rightEarTop.position, leftEarTop.position, 0.5),
   };
-  // The back hairline is out of view, so the scale ends on the line between the ear tops, at 5 of its 12 cun.
+  // The back hairline (12 cun) is out of view, so the scale ends between the ear tops (5 cun).
   const scalp = { from: hairline, to: crown, cun: 5 };
   const wording = 'forwards, backwards and to each side';
 

@@ -13,13 +13,14 @@ import { defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
 import { createLateralStep } from './steps';
 
 export function createLowerBackPlate(): Plate {
-  const transform = createTransform({ origin: [160, 276], target: [160, 0], scale: 1.1 });
+  const transform = createTransform({ origin: [160, 260], target: [160, 0], scale: 1.1 });
   const landmarks = {
     ...defineLandmarks(
       {
-        iliacCrest: ['top of the hip bone', 226, 495],
-        iliacSpine: ['knob under the dimple', 188, 546],
-        sacralMidline: ['middle of the sacrum', 160, 550],
+        iliacCrest: ['top of the hip bone', 236, 495],
+        iliacSpine: ['knob under the dimple', 190, 543],
+        sacralMidline: ['midline of the sacrum', 160, 550],
+        s2: ['midline', 160, 557],
         sacralHiatus: ['dip above the tailbone', 160, 592],
         trochanter: ['knob at the side of the hip', 48, 611],
       },
@@ -43,7 +44,7 @@ export function createLowerBackPlate(): Plate {
     id: 'lower-back',
     title: 'Lower back and buttock',
     caption: 'Lower back and buttocks, with T7 and L4 outlined. You need another person.',
-    viewBox: createViewBox(460),
+    viewBox: createViewBox(474),
     locator: { side: 'back', position: [160, 235] },
     layers: transformLayers(createBackLayers(), transform),
     landmarks,
@@ -54,7 +55,7 @@ export function createLowerBackPlate(): Plate {
       BL23: placeBeside(landmarks.belowL2, [l4, iliacCrest]),
       BL25: placeBeside(landmarks.belowL4, [l4, iliacCrest]),
       BL28: placeBeside(sacralMidline, [l4, iliacSpine]),
-      BL32: addMirroredDots(placeBetween(iliacSpine, sacralMidline, [1, 2], { landmarks: [l4] })),
+      BL32: addMirroredDots(placeBetween(iliacSpine, landmarks.s2, [1, 2], { landmarks: [l4] })),
       'EX-B7': addMirroredDots(
         placeFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')], { landmarks: [l4] }),
       ),
@@ -63,7 +64,10 @@ export function createLowerBackPlate(): Plate {
           posture: 'Lie on your side with the upper hip and knee bent.',
         }),
       ),
-      GV3: placeAt(landmarks.belowL4, { landmarks: [l4, iliacCrest] }),
+      GV3: placeAt(landmarks.belowL4, {
+        landmarks: [l4],
+        posture: 'L4 is level with the tops of the hip bones.',
+      }),
       GV4: placeAt(landmarks.belowL2, { landmarks: [l4] }),
     },
   };

@@ -17,14 +17,14 @@ export function createNapePlate(): Plate {
   const landmarks = {
     ...defineLandmarks(
       {
-        skullHollow: ['hollow under the skull', 137, 116],
-        mastoid: ['bump behind the ear', 202, 114],
+        skullHollow: ['hollow under the skull', 134, 119],
+        mastoid: ['bump behind the ear', 203, 113],
         trapeziusEdge: ['outer edge of the neck muscle', 180, 131.4],
         shoulderTip: ['bony tip of the shoulder', 32, 214],
       },
       transform,
     ),
-    c2: defineSpinousProcess('C2', transform),
+    c2: { ...defineSpinousProcess('C2', transform), label: 'first bump below the skull (C2)' },
     c7: defineSpinousProcess('C7', transform),
     belowC7: defineGapBelow('C7', transform),
   };
@@ -34,7 +34,7 @@ export function createNapePlate(): Plate {
   return {
     id: 'nape',
     title: 'Nape and shoulders',
-    caption: 'Neck and shoulders from behind. C7 is the big bump at the base of the neck.',
+    caption: 'Neck and shoulders from behind. The outlined bumps are C7 and, below it, T3.',
     viewBox: createViewBox(340),
     locator: { side: 'back', position: [160, 90] },
     layers: transformLayers(createBackLayers(), transform),
