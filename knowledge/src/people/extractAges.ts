@@ -18,28 +18,42 @@ const CHILD =
 const PERSON = `${CHILD}|i|he|she|they|who|mum|mother|dad|father|wife|husband|partner|sister|brother|friend|aunt|uncle|gran(?:ny|dma|dpa|dd?ad|dmother|dfather)?|nan|nana|man|woman|male|female|client|patient`;
 const ANIMAL = 'cat|kitten|dog|puppy|pup|bird|parrot|rabbit|horse|labrador|spaniel|terrier';
 
-/** Each captures a number and, optionally, its unit. */
-const AGE_PATTERNS = [
+function compilePatterns(sources: string[]): RegExp[] {
+  return sources.map((source) => new RegExp(`\\b${source}\\b`, 'g'));
+}
+
+/** These state an age outright. Each captures a number and, optionally, its unit. */
+const EXPLICIT_AGE_PATTERNS = compilePatterns([
   `${NUMBER} ?${UNIT} ?(?:olds?|of age)`,
+  `${NUMBER}(?:, \\d+)* (?:and|&|or|to) \\d+ ${UNIT} olds`,
   `${NUMBER} ?(yo|y/o|y\\.o|y o|y old|m/o|m old)`,
   `(?:aged?|age of|turned):? ${NUMBER}(?: ?${UNIT})?`,
-  `(?:${PERSON}) (?:is|am|are)(?: (?:only|just|now|nearly|almost|about|over))? ${NUMBER}(?: ?${UNIT})?`,
+]);
+
+/** These attach a number to a person, so they give an age unless OTHER_MEASURE_SUFFIX follows. */
+const IMPLICIT_AGE_PATTERNS = compilePatterns([
+  `(?:(?:${PERSON}) (?:is|am|are)|sons|daughters)(?: (?:only|just|now|about|over))? ${NUMBER}(?: ?${UNIT})?`,
   `(?:${CHILD}|they) (?:are|aged) (?:\\d+, )*\\d+ and ${NUMBER}(?: ?${UNIT})?`,
   `(?:${PERSON})(?:, | ?\\()${NUMBER}(?: ?${UNIT})?(?= ?[,.)]|$)`,
   `(?:${CHILD})(?: of|,)? ${NUMBER} ?(months?|mths?|mos?|weeks?|wks?|years?|yrs?)`,
   `${NUMBER} ?${UNIT} (?:${CHILD})`,
-  `(?:my|our) ${NUMBER} ?(mo|mths?|yr|wk)`,
+  `(?:my|our|for an?) ${NUMBER} ?(mo|mths?|yr|wk)`,
   `^${NUMBER} ?(months?)(?=$|[,.?])`,
   `^(?:i am )?(\\d\\d) ?[mf]`,
-].map((source) => new RegExp(`\\b${source}\\b`, 'g'));
+]);
 
-/** What follows a number that measures something else: gestation, time, weight or an object's age. */
-const NON_AGE_SUFFIX = new RegExp(
-  `^(?:\\.\\d|[%/°]|:\\d| ?(?:%|preg\\w*|gone|along|gestation|post\\w*|pp|ago|late|overdue|early|into|in to|after|sober|clean|off|out|away|from|kg|kilos?|lbs?|pounds|stone|st|ft|foot|feet|cm|percent|degrees|hours?|minutes?|mins?|times|drops?|ml|of the|years?|months?|weeks?|days?|bottle|oil|injury|scar|${ANIMAL})\\b)`,
+/** Follows a number that measures gestation, time, weight or an amount. */
+const OTHER_MEASURE_SUFFIX =
+  /^(?:[.:]\d| ?[%/°]| ?(?:preg\w*|gone|along|gestation|post\w*|pp|ago|late|overdue|early|into|in to|after|sober|off|out|away|from|kg|kilos?|lbs?|pounds|stone|st|ft|foot|feet|cm|percent|degrees|hours?|minutes?|mins?|times|drops?|ml|of|tired|years?|months?|weeks?|days?)\b)/;
+/** These surround the age of an animal or an object, or an age in the past. */
+const OTHER_SUBJECT_PREFIX = new RegExp(
+  `\\b(?:(?:${ANIMAL}|oils?|bottle|blend|it) (?:is|are|who is)|(?:since|from)(?: the)?|(?:since|when) \\w+ was)(?: about| over| only)? $`,
 );
-const NON_AGE_PREFIX = new RegExp(
-  `\\b(?:(?:${ANIMAL}|oils?|bottle|blend|it)(?: is| are|,| who is)|since(?: the)?|(?:since|when) \\w+ was|at(?: the)?|from(?: the)?)(?: about| over| only| nearly)? $`,
+const OTHER_SUBJECT_SUFFIX = new RegExp(
+  `^ (?:${ANIMAL}|bottle of|injury|(?:\\w+ )?oil (?:is|has|smells))\\b`,
 );
+/** "I am 20 weeks" is a pregnancy, because an adult's age is given in years. */
+const ADULT_SUBJECT = /^(?:i|wife|partner|sister|friend|client) /;
 
 const DECADES = 'twenties thirties forties fifties sixties seventies eighties nineties'.split(' ');
 const DECADE_PATTERN = new RegExp(
@@ -85,21 +99,35 @@ const NON_CHILD_PHRASES = new RegExp(
     .join('|'),
   'g',
 );
+/** "Nearly 2" and "under 2" must not pass an age limit of 2. */
+const UNREACHED_AGE = new RegExp(
+  `\\b(${CHILD}|babies|(?:${PERSON}) (?:is|am)|my) (?:nearly|almost|not quite|not yet|under) ([1-9]\\d?)\\b(?! ?(?:mo|mth|week|wk|day|kg|lb|stone))`,
+  'g',
+);
+/** "My 3 year old and the baby" names a second, younger child. */
+const SECOND_CHILD = /\band (?:the|my|our|a) baby\b|\bbaby and (?:the |my |our |a )?\d/;
 const PREGNANCY_WORDS = /\b(preg\w+|trimester|expecting|weeks (along|gone))\b/;
 
+function matchAges(text: string, patterns: RegExp[], excludedSuffix: RegExp): number[] {
+  const matches = patterns.flatMap((pattern) => [...text.matchAll(pattern)]);
+  return matches.flatMap((match) => {
+    const [phrase, amount, unit = 'years'] = match;
+    const unitsPerYear = UNITS_PER_YEAR[unit.charAt(0)] ?? 1;
+    const years = Number(amount) / unitsPerYear;
+    const isGestation = unitsPerYear > 1 && ADULT_SUBJECT.test(phrase);
+    const isTemperature = !match[2] && years > 35 && !Number.isInteger(years);
+    const isExcluded =
+      excludedSuffix.test(text.slice(match.index + phrase.length)) ||
+      (/^(\d|age)/.test(phrase) && OTHER_SUBJECT_PREFIX.test(text.slice(0, match.index)));
+    return isGestation || isTemperature || isExcluded ? [] : [years];
+  });
+}
+
 function extractNumericAges(text: string): number[] {
-  const ages = AGE_PATTERNS.flatMap((pattern) =>
-    [...text.matchAll(pattern)].flatMap((match) => {
-      const [phrase, amount, unit = 'years'] = match;
-      const unitsPerYear = UNITS_PER_YEAR[unit.charAt(0)] ?? 1;
-      // "I am 20 weeks" is a pregnancy.
-      const isGestation = phrase.startsWith('i am') && unitsPerYear > 1;
-      const isOtherMeasure =
-        NON_AGE_SUFFIX.test(text.slice(match.index + phrase.length)) ||
-        (/^(\d|age)/.test(phrase) && NON_AGE_PREFIX.test(text.slice(0, match.index)));
-      return isGestation || isOtherMeasure ? [] : [Number(amount) / unitsPerYear];
-    }),
-  );
+  const ages = [
+    ...matchAges(text, EXPLICIT_AGE_PATTERNS, OTHER_SUBJECT_SUFFIX),
+    ...matchAges(text, IMPLICIT_AGE_PATTERNS, OTHER_MEASURE_SUFFIX),
+  ];
   const decades = [...text.matchAll(DECADE_PATTERN)].map(([, digits, word = '']) =>
     digits ? Number(digits) : (DECADES.indexOf(word) + 2) * 10,
   );
@@ -110,6 +138,10 @@ function extractNumericAges(text: string): number[] {
 export function extractAges(rawText: string): StatedAge[] {
   const text = replaceNumberWords(normalizeText(rawText))
     .replace(/-/g, ' ')
+    .replace(
+      UNREACHED_AGE,
+      (_, subject: string, years: string) => `${subject} aged ${Number(years) - 1}`,
+    )
     .replace(/(\d)(?: and a half| ?1[/⁄]2)/g, '$1.5')
     .replace(/\b(?:a|my) (year|month|week) old\b/g, '1 $1 old')
     .replace(/\b(\d+) years?(?: and|,)? \d+ months?\b/g, '$1 years');
@@ -118,7 +150,9 @@ export function extractAges(rawText: string): StatedAge[] {
   let childText = text.replace(NON_CHILD_PHRASES, '');
   if (PREGNANCY_WORDS.test(text)) childText = childText.replace(/\bbabys?\b/g, '');
   for (const { pattern, years, maxYears } of AGE_WORDS) {
-    if (pattern.test(childText) && !ages.some((age) => age.years < maxYears)) {
+    const isSecondChild = pattern.test(SECOND_CHILD.exec(childText)?.[0] ?? '');
+    const hasStatedAge = !isSecondChild && ages.some((age) => age.years < maxYears);
+    if (pattern.test(childText) && !hasStatedAge) {
       ages.push({ years, isAssumed: true });
     }
   }

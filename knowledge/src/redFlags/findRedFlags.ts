@@ -4,6 +4,7 @@ import { memoize } from '../memoize';
 import { extractAges } from '../people/extractAges';
 import type { Concept, RedFlagRuleSet } from '../schemas/redFlag';
 import { createConceptMatcher } from '../text/conceptMatcher';
+import { evaluateRule } from './evaluateRule';
 import { RED_FLAG_KINDS, type RedFlagKind } from './kinds';
 
 export interface RedFlag {
@@ -31,13 +32,6 @@ const getConceptMatcher = memoize(() =>
     [contentLoaders.redFlagConcepts(), contentLoaders.cautionConcepts()].flat() as Concept[],
   ),
 );
-
-function evaluateRule(rule: string, isPresent: (id: string) => boolean): boolean {
-  return rule.split(' + ').every((condition) => {
-    const hasAny = condition.replace('!', '').split('|').some(isPresent);
-    return condition.startsWith('!') ? !hasAny : hasAny;
-  });
-}
 
 /** Returns at most one flag per kind, most pressing first and denied flags last. */
 export function findRedFlags(text: string): RedFlag[] {

@@ -34,5 +34,6 @@ export const RED_FLAG_KINDS = [
   'burn',
   'injury',
   'bite',
+  'very-unwell',
 ] as const;
 export type RedFlagKind = (typeof RED_FLAG_KINDS)[number];

@@ -5,19 +5,21 @@ import { slugSchema, textSchema } from './common';
 /** In the notation of text/parsePhrase.ts. The first slot of a part cannot be optional. */
 const phraseSchema = z
   .string()
-  .regex(/^[a-z0-9 |_=@#?~^$&.-]+$/)
-  .refine((phrase) => !/(^|& |\^ )\S+\?/.test(phrase), 'The first slot is optional');
+  .regex(/^[a-z0-9 |_=@#?~^$&<.-]+$/)
+  .refine((phrase) => !/(^|[&^<] )\S+\?/.test(phrase), 'The first slot is optional');
 
 export const conceptSchema = z.strictObject({
   id: slugSchema,
   phrases: z.array(phraseSchema).min(1),
   /** A match that shares a word with one of these, up to its first ampersand, is discarded. */
   except: z.array(phraseSchema).optional(),
+  /** The concept is not affirmed in a text that affirms this other one. */
+  overriddenBy: slugSchema.optional(),
 });
 export type Concept = z.infer<typeof conceptSchema>;
 
-/** Concept ids that must all hold, separated by " + ". "a|b" is either, and "!a" is the absence of a. */
-const ruleSchema = z.string().regex(/^[a-z|-]+( \+ !?[a-z|-]+)*$/);
+/** In the notation of redFlags/evaluateRule.ts. */
+const ruleSchema = z.string().regex(/^(\d of )?[a-z|-]+( \+ (!|\d of )?[a-z|-]+)*$/);
 
 export const redFlagRuleSetSchema = z.strictObject({
   id: z.enum(RED_FLAG_KINDS),

@@ -31,12 +31,13 @@ export function createConceptMatcher(
     ),
   );
   const correctWord = createTypoCorrector(vocabulary);
-  const parsersById = new Map(
-    concepts.map(({ id, phrases, except = [] }) => [
+  const conceptLoaders = new Map(
+    concepts.map(({ id, phrases, except = [], overriddenBy }) => [
       id,
       memoize(() => ({
         phrases: phrases.map(parsePhrase),
         exceptions: except.map(parsePhrase),
+        overriddenBy,
       })),
     ]),
   );
@@ -67,7 +68,7 @@ export function createConceptMatcher(
     function matchConcept(conceptId: string): Span[] {
       const cachedSpans = spansByConcept.get(conceptId);
       if (cachedSpans) return cachedSpans;
-      const concept = parsersById.get(conceptId)?.();
+      const concept = conceptLoaders.get(conceptId)?.();
       if (!concept) throw new Error(`Unknown concept id "${conceptId}"`);
       let spans = concept.phrases.flatMap((phrase) => matchPhrase(phrase, tokens, matchTerm));
       if (spans.length > 0) {
@@ -83,9 +84,12 @@ export function createConceptMatcher(
       return spans;
     }
 
-    return {
-      isAffirmed: (conceptId) => matchConcept(conceptId).some((span) => !isDenied(span, tokens)),
-      isMentioned: (conceptId) => matchConcept(conceptId).length > 0,
-    };
+    function isAffirmed(conceptId: string): boolean {
+      if (matchConcept(conceptId).every((span) => isDenied(span, tokens))) return false;
+      const overriddenBy = conceptLoaders.get(conceptId)?.().overriddenBy;
+      return !overriddenBy || !isAffirmed(overriddenBy);
+    }
+
+    return { isAffirmed, isMentioned: (conceptId) => matchConcept(conceptId).length > 0 };
   };
 }

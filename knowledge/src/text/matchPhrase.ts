@@ -14,7 +14,14 @@ export interface Span {
 
 type MatchTerm = (term: Term) => readonly Span[];
 
-const MAX_PROXIMITY_WORD_COUNT = 5;
+const MAX_PROXIMITY_WORD_COUNT = 4;
+/** These do not count towards the length of a gap, up to MAX_FILLER_WORD_COUNT of them. */
+const FILLER_WORDS = createWordSet(`a an the my his her their of in on at is are was has have been
+  it its there really very so just all now still quite like`);
+const MAX_FILLER_WORD_COUNT = 3;
+/** "and it is bent" continues the same subject. */
+const ANAPHORS = createWordSet('it its there');
+const COPULAS = createWordSet('is are feels feel looks look has gone went');
 /** In "a tight neck and a warm chest" the conjunction keeps "tight" from describing "chest". */
 const CONJUNCTIONS = createWordSet('and with plus also because');
 
@@ -32,7 +39,10 @@ function isSameClause(tokens: readonly Token[], leftIndex: number, rightIndex: n
 
 function isFollowedBy(left: Span, right: Span, maxGap: number, tokens: readonly Token[]): boolean {
   const gap = right.start - left.end - 1;
-  return gap >= 0 && gap <= maxGap && isSameClause(tokens, left.end, right.start);
+  const maxTotalGap = maxGap === 0 ? 0 : maxGap + MAX_FILLER_WORD_COUNT;
+  if (gap < 0 || gap > maxTotalGap || !isSameClause(tokens, left.end, right.start)) return false;
+  const gapTokens = tokens.slice(left.end + 1, right.start);
+  return gapTokens.filter(({ word }) => !FILLER_WORDS.has(word)).length <= maxGap;
 }
 
 function joinSpans(
@@ -41,24 +51,35 @@ function joinSpans(
   maxGap: number,
   tokens: readonly Token[],
 ): Span[] {
-  return leftSpans.flatMap((left) =>
-    rightSpans
-      .filter((right) => isFollowedBy(left, right, maxGap, tokens))
-      .map((right) => mergeSpans(left, right)),
-  );
+  const joinedSpans: Span[] = [];
+  for (const left of leftSpans) {
+    for (const right of rightSpans) {
+      if (isFollowedBy(left, right, maxGap, tokens)) joinedSpans.push(mergeSpans(left, right));
+    }
+  }
+  return joinedSpans;
+}
+
+function hasSubjectChange(gapWords: readonly string[]): boolean {
+  return gapWords.some((word, index) => {
+    // In "calf is hot and painful" both adjectives describe the calf.
+    const isSecondPredicate =
+      word === 'and' && index === gapWords.length - 1 && COPULAS.has(gapWords[0] ?? '');
+    return CONJUNCTIONS.has(word) && !isSecondPredicate && !ANAPHORS.has(gapWords[index + 1] ?? '');
+  });
 }
 
 function isNearby(first: Span, second: Span, tokens: readonly Token[]): boolean {
   if (first.start > second.start) return isNearby(second, first, tokens);
   return (
     isFollowedBy(first, second, MAX_PROXIMITY_WORD_COUNT, tokens) &&
-    !tokens.slice(first.end + 1, second.start).some(({ word }) => CONJUNCTIONS.has(word))
+    !hasSubjectChange(tokens.slice(first.end + 1, second.start).map(({ word }) => word))
   );
 }
 
 function matchSlot(slot: Slot, tokens: readonly Token[], matchTerm: MatchTerm): Span[] {
   const slotSpans: Span[] = [];
-  for (const terms of slot.options) {
+  for (const terms of slot.getOptions()) {
     let spans: readonly Span[] | undefined;
     for (const term of terms) {
       spans = spans ? joinSpans(spans, matchTerm(term), 0, tokens) : matchTerm(term);
@@ -93,9 +114,11 @@ export function matchPhrase(
   let spans: Span[] | undefined;
   for (const sequence of sequences) {
     const partSpans = matchSequence(sequence, tokens, matchTerm);
+    if (partSpans.length === 0) return [];
     spans =
       spans?.flatMap((span) =>
         partSpans
+          .filter((partSpan) => !sequence.mustPrecede || partSpan.start < span.start)
           .filter((partSpan) => isNearby(span, partSpan, tokens))
           .map((partSpan) => ({
             ...mergeSpans(span, partSpan),

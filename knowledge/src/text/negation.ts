@@ -22,9 +22,9 @@ const LIST_CONJUNCTIONS = createWordSet('or nor');
 /** Function words and modifiers between a cue and the thing that it denies. */
 const TRANSPARENT_WORDS = createWordSet(`a an the any my his her their have had having been be got
   get getting feel felt feeling noticed seen seem seems to of on in at all really very too much
-  actually actual real ever even more longer other currently take taking use using sign signs history
+  actually actual real ever even more longer other currently take taking sign signs history
   suffer from experienced experiencing bad severe heavy high obvious vaginal sudden particularly
-  especially usually normally often think`);
+  especially usually normally often think chest back neck stomach belly tummy abdominal`);
 
 function isCue(words: readonly string[], index: number): boolean {
   if (!CUES.has(words[index] ?? '')) return false;

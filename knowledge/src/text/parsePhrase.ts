@@ -2,9 +2,11 @@
 //   ache|hurt     either word, in any inflection     throw_up   one option of several words
 //   =fit          this form only                     @pain      another concept
 //   #38-43        a number in this range             my?        an optional slot
-//   ~             up to three words of any kind      ^ and $    the start and end of a clause
+//   ~             a gap of up to three main words    ^ and $    the start and end of a clause
 //   a & b         both parts in one clause, close together and in either order
+//   a & < b       likewise, but b comes first
 
+import { memoize } from '../memoize';
 import { stemWord } from './stemWord';
 
 export type Term =
@@ -12,8 +14,8 @@ export type Term =
   | { type: 'number'; min: number; max: number };
 
 export interface Slot {
-  /** Each option is a run of adjacent terms. */
-  options: Term[][];
+  /** Each option is a run of adjacent terms. Parsed on first use, as most slots are never reached. */
+  getOptions: () => Term[][];
   isOptional: boolean;
   /** The number of unmatched words allowed before this slot. */
   maxGap: number;
@@ -23,15 +25,26 @@ export interface Sequence {
   slots: Slot[];
   isAtClauseStart: boolean;
   isAtClauseEnd: boolean;
+  /** True when this part must come before the earlier parts of its phrase. */
+  mustPrecede: boolean;
 }
 
 const MAX_GAP_WORD_COUNT = 3;
-const MARKERS = ['~', '^', '$'];
+const MARKERS = ['~', '^', '$', '<'];
+
+const stemCache = new Map<string, string>();
+
+/** Phrases repeat their words, so each word is stemmed once. */
+function getCachedStem(word: string): string {
+  const stem = stemCache.get(word) ?? stemWord(word);
+  stemCache.set(word, stem);
+  return stem;
+}
 
 function parseTerm(source: string): Term {
   if (source.startsWith('@')) return { type: 'concept', value: source.slice(1) };
   if (source.startsWith('=')) return { type: 'word', value: source.slice(1) };
-  if (!source.startsWith('#')) return { type: 'stem', value: stemWord(source) };
+  if (!source.startsWith('#')) return { type: 'stem', value: getCachedStem(source) };
   const [min = 0, max = min] = source.slice(1).split('-').map(Number);
   return { type: 'number', min, max };
 }
@@ -42,14 +55,21 @@ export function parsePhrase(phrase: string): Sequence[] {
     const sources = part.split(' ');
     const slots = sources.flatMap((source, index) => {
       if (MARKERS.includes(source)) return [];
-      const options = source
-        .replace('?', '')
-        .split('|')
-        .map((option) => option.split('_').map((term) => parseTerm(term)));
+      const getOptions = memoize(() =>
+        source
+          .replace('?', '')
+          .split('|')
+          .map((option) => option.split('_').map(parseTerm)),
+      );
       const maxGap = sources[index - 1] === '~' ? MAX_GAP_WORD_COUNT : 0;
-      return [{ options, isOptional: source.endsWith('?'), maxGap }];
+      return [{ getOptions, isOptional: source.endsWith('?'), maxGap }];
     });
-    return { slots, isAtClauseStart: part.startsWith('^'), isAtClauseEnd: part.endsWith('$') };
+    return {
+      slots,
+      isAtClauseStart: part.startsWith('^'),
+      isAtClauseEnd: part.endsWith('$'),
+      mustPrecede: part.startsWith('<'),
+    };
   });
 }
 

@@ -17,6 +17,8 @@ const IRREGULAR_FORMS = new Map([
   ['thrown', 'throw'],
   ['kept', 'keep'],
   ['achy', 'ache'],
+  ['breastfeeding', 'breastfeed'],
+  ['breastfed', 'breastfeed'],
 ]);
 
 /** Porter2 merges these with an unrelated word: "several" with "severe", "hardly" with "hard". */

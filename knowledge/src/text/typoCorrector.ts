@@ -19,7 +19,10 @@ const EDITS = {
 } as const;
 type Edit = (typeof EDITS)[keyof typeof EDITS];
 
-/** Correctly spelt words that are one slip away from a health or oil term ("paint", "strike"). */
+/**
+ * Correctly spelt words that are one edit away from a health or oil term ("paint", "strike").
+ * Selected from Kevin Atkinson's SCOWL word lists. Add any other real word that gets corrected.
+ */
 const getOrdinaryWords = memoize(() =>
   createWordSet((contentLoaders.ordinaryWords() as string[]).join(' ')),
 );
@@ -70,19 +73,25 @@ function getEditCost(typed: string, target: string): number {
  * words; earlier ones win ties) and returns any other word unchanged. The first letter must match.
  */
 export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord {
-  const entries = removeDuplicates(vocabulary).map((word) => ({ word, stem: stemWord(word) }));
-  const knownStems = new Set(entries.map((entry) => entry.stem));
-  const entriesByInitial = groupBy(entries, (entry) => entry.word[0]);
+  // Each initial letter is stemmed on first use, which keeps the first call short.
+  const entryLoaders = new Map(
+    [...groupBy(removeDuplicates(vocabulary), (word) => word[0])].map(([initial, words]) => [
+      initial,
+      memoize(() => words.map((word) => ({ word, stem: stemWord(word) }))),
+    ]),
+  );
 
   return (word) => {
     if (word.length < MIN_WORD_LENGTH || !/^[a-z]+$/.test(word)) return word;
     const stem = stemWord(word);
-    if (knownStems.has(stem) || getOrdinaryWords().has(word)) return word;
+    const entries = entryLoaders.get(word[0])?.() ?? [];
+    const isKnownStem = (value: string): boolean => entries.some((entry) => entry.stem === value);
+    if (isKnownStem(stem) || getOrdinaryWords().has(word)) return word;
     const participle = word.replace(/(in|ign|nig)$/, 'ing');
-    if (participle !== word && knownStems.has(stemWord(participle))) return participle;
+    if (participle !== word && isKnownStem(stemWord(participle))) return participle;
 
     let best = { word, cost: Infinity };
-    for (const entry of entriesByInitial.get(word[0]) ?? []) {
+    for (const entry of entries) {
       const cost = Math.min(getEditCost(word, entry.word), getEditCost(stem, entry.stem) + 0.5);
       if (cost < best.cost) best = { word: entry.word, cost };
     }
