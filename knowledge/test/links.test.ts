@@ -1,5 +1,8 @@
+import { bodyRegions } from '../src/atlas/bodyRegions';
 import { acupoints } from '../src/library/acupoints';
-import { bodySystems } from '../src/library/conditions';
+import { articles } from '../src/library/articles';
+import { bodySystems, patterns } from '../src/library/conditions';
+import { constitutions } from '../src/library/constitutions';
 import { actions, molecules, oils, singleOils } from '../src/library/oils';
 import { books, sources } from '../src/library/sources';
 import { symptomGroups, symptoms } from '../src/library/symptoms';
@@ -35,6 +38,19 @@ test.each([
     collectFromPatterns(({ protocol }) => protocol.acupointIds),
     acupoints,
   ],
+  ['constitutions.json', 'oilIds', ({ protocol }) => protocol.oilIds, oils],
+  ['constitutions.json', 'acupointIds', ({ protocol }) => protocol.acupointIds, acupoints],
+  ['constitutions.json', 'articleIds', (constitution) => constitution.articleIds, articles],
+  [
+    'assessment-questions.json',
+    'scales',
+    ({ scales }) => scales.map(({ constitutionId }) => constitutionId),
+    constitutions,
+  ],
+  ['pain-regions.json', 'id', (region) => [region.id], bodyRegions],
+  ['pain-rules.json', 'regionIds', (group) => group.regionIds, bodyRegions],
+  ['pain-rules.json', 'rules', ({ rules }) => rules.map(({ patternId }) => patternId), patterns],
+  ['pain-warning-signs.json', 'regionIds', (sign) => sign.regionIds, bodyRegions],
 ])('%s: every id in %s exists', (contentPath, field, getIds, collection) => {
   expect(findBrokenLinks(contentPath, field, getIds, collection)).toEqual([]);
 });

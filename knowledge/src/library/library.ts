@@ -1,6 +1,7 @@
 import { acupoints } from './acupoints';
 import { articles } from './articles';
 import { bodySystems, conditions } from './conditions';
+import { assessmentItems, constitutions } from './constitutions';
 import { molecules, oils } from './oils';
 import { symptoms } from './symptoms';
 
@@ -26,5 +27,11 @@ export const library = {
   },
   get articles() {
     return articles.getAll();
+  },
+  get constitutions() {
+    return constitutions.getAll();
+  },
+  get assessmentItems() {
+    return assessmentItems.getAll();
   },
 };
