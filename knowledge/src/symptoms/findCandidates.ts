@@ -1,0 +1,145 @@
+import { groupBy } from '../arrays';
+import { getPhrasesByStem, type Phrase } from './phraseIndex';
+import type { Term } from './terms';
+import { BARE_ADJECTIVES, LIGHT_WORDS, ORDERED_WORDS, SUBJECTS, TOPICS } from './wordClasses';
+
+/** How closely the words of a match belong together, closest first. */
+export const REACHES = ['segment', 'sentence', 'topic', 'bare'] as const;
+type Reach = (typeof REACHES)[number];
+
+export interface Candidate {
+  phrase: Phrase;
+  /** The index in the text of each of the phrase's stems. */
+  indexes: number[];
+  reach: Reach;
+  /** Higher for a match that is longer, more compact and in the phrase's own order. */
+  quality: number;
+}
+
+const MAX_SEGMENT_GAP = 3;
+const MAX_SENTENCE_GAP = 4;
+const MAX_TOPIC_DISTANCE = 16;
+const SEGMENT_DISTANCE = 3;
+
+function findNearestIndex(
+  terms: readonly Term[],
+  options: readonly number[],
+  anchor: number,
+  usedIndexes: readonly number[],
+): number | undefined {
+  let nearest: number | undefined;
+  let minDistance = Infinity;
+  for (const index of options) {
+    if (index > anchor + minDistance) break;
+    const isLaterSentence = terms[index].sentenceIndex > terms[anchor].sentenceIndex;
+    if (index === anchor || isLaterSentence || usedIndexes.includes(index)) continue;
+    const isSameSegment = terms[index].segmentIndex === terms[anchor].segmentIndex;
+    const distance = Math.abs(index - anchor) + (isSameSegment ? 0 : SEGMENT_DISTANCE);
+    if (distance < minDistance) [nearest, minDistance] = [index, distance];
+  }
+  return minDistance <= MAX_TOPIC_DISTANCE + SEGMENT_DISTANCE ? nearest : undefined;
+}
+
+function hasValidOrder(
+  terms: readonly Term[],
+  { stems }: Phrase,
+  indexes: readonly number[],
+): boolean {
+  return stems.every((stem, position) => {
+    if (!ORDERED_WORDS.has(stem) || position === stems.length - 1) return true;
+    const [index, nextIndex] = [indexes[position], indexes[position + 1]];
+    const isSameSegment = terms[index].segmentIndex === terms[nextIndex].segmentIndex;
+    // "Sleeping is difficult" equals "difficulty sleeping".
+    if (stem === 'difficult' && isSameSegment) return Math.abs(nextIndex - index) <= 2;
+    if (nextIndex < index) return false;
+    if (stem !== 'no') return nextIndex - index <= 4;
+    return terms[nextIndex].isNegated || (isSameSegment && nextIndex - index <= 2);
+  });
+}
+
+/** Returns the content words between the first and last of `indexes` that are not matched. */
+export function getSkippedTerms(terms: readonly Term[], indexes: readonly number[]): Term[] {
+  const start = Math.min(...indexes);
+  return terms
+    .slice(start, Math.max(...indexes))
+    .filter(({ stem }, offset) => !indexes.includes(start + offset) && !LIGHT_WORDS.has(stem));
+}
+
+function getReach(matched: readonly Term[], skipped: readonly Term[]): Reach | undefined {
+  const [first, last] = [matched[0], matched[matched.length - 1]];
+  if (matched.length === 1 && BARE_ADJECTIVES.has(first.stem)) return 'bare';
+  if (first.segmentIndex === last.segmentIndex) {
+    return skipped.length <= MAX_SEGMENT_GAP ? 'segment' : undefined;
+  }
+  const hasDetachedLightWord = matched.some(
+    (term) =>
+      LIGHT_WORDS.has(term.stem) &&
+      !matched.some((other) => other !== term && other.segmentIndex === term.segmentIndex),
+  );
+  if (hasDetachedLightWord) return undefined;
+  if (first.sentenceIndex === last.sentenceIndex && skipped.length <= MAX_SENTENCE_GAP)
+    return 'sentence';
+  const isTopic =
+    TOPICS.has(first.stem) &&
+    matched[1].segmentIndex === last.segmentIndex &&
+    ![...skipped, ...matched].some(
+      ({ stem, segmentIndex }) => SUBJECTS.has(stem) && segmentIndex !== first.segmentIndex,
+    );
+  return isTopic ? 'topic' : undefined;
+}
+
+function createCandidate(
+  terms: readonly Term[],
+  phrase: Phrase,
+  indexes: number[],
+): Candidate | undefined {
+  if (!hasValidOrder(terms, phrase, indexes)) return undefined;
+  const sortedIndexes = [...indexes].sort((left, right) => left - right);
+  const skipped = getSkippedTerms(terms, indexes);
+  const reach = getReach(
+    sortedIndexes.map((index) => terms[index]),
+    skipped,
+  );
+  const contentWordCount = phrase.stems.filter((stem) => !LIGHT_WORDS.has(stem)).length;
+  if (!reach || (contentWordCount <= 1 && skipped.length > 0)) return undefined;
+  const isInOrder = sortedIndexes.every((index, position) => index === indexes[position]);
+  const quality =
+    contentWordCount + 0.1 * indexes.length - 0.6 * skipped.length + (isInOrder ? 0.05 : 0);
+  return { phrase, indexes, reach, quality };
+}
+
+/** Returns every place where the words of a phrase occur close together, in any order. */
+export function findCandidates(terms: readonly Term[]): Candidate[] {
+  const indexesByStem = groupBy([...terms.keys()], (index) => terms[index].stem);
+  const candidates: Candidate[] = [];
+
+  function addCandidates(phrase: Phrase): void {
+    const seenKeys = new Set<string>();
+    phrase.stems.forEach((anchorStem, anchorPosition) => {
+      for (const anchor of indexesByStem.get(anchorStem) ?? []) {
+        const indexes: number[] = [];
+        for (const stem of phrase.stems) {
+          const index =
+            indexes.length === anchorPosition
+              ? anchor
+              : findNearestIndex(terms, indexesByStem.get(stem) ?? [], anchor, indexes);
+          if (index === undefined) break;
+          indexes.push(index);
+        }
+        if (indexes.length < phrase.stems.length) continue;
+        const key = indexes.join();
+        if (seenKeys.has(key)) continue;
+        seenKeys.add(key);
+        const candidate = createCandidate(terms, phrase, indexes);
+        if (candidate) candidates.push(candidate);
+      }
+    });
+  }
+
+  for (const stem of indexesByStem.keys()) {
+    for (const phrase of getPhrasesByStem().get(stem) ?? []) {
+      if (phrase.stems.every((phraseStem) => indexesByStem.has(phraseStem))) addCandidates(phrase);
+    }
+  }
+  return candidates;
+}

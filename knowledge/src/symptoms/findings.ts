@@ -1,0 +1,11 @@
+export interface Finding {
+  symptomId: string;
+  /** False when the symptom is denied. */
+  isPresent: boolean;
+  /** Where the person volunteered it. Absent for a prompted answer, which is never the complaint. */
+  sentenceIndex?: number;
+  /** True when the person called it the main trouble. */
+  isMain?: boolean;
+  /** Scales the evidence, from 0 to the default of 1. */
+  weight?: number;
+}

@@ -1,0 +1,56 @@
+import { groupBy, sortDescending } from '../arrays';
+import { createWordSet } from '../text/wordSet';
+import { findCandidates, type Candidate } from './findCandidates';
+import type { Finding } from './findings';
+import { getTypoCorrector } from './phraseIndex';
+import { isDenied, selectMatches } from './selectMatches';
+import { readTerms, type Term } from './terms';
+import { EMPHASIS_WORDS } from './wordClasses';
+
+const MAX_EMPHASIS_DISTANCE = 3;
+/** In a sentence about periods, these are period pain however far apart the words are. */
+const PELVIC_PAIN_IDS = createWordSet('abdominal-pain lower-abdominal-pain pain-cramping');
+
+/** A match that refers back to a topic is located at its description. */
+function getPosition({ indexes, reach }: Candidate): number {
+  return reach === 'topic' ? Math.max(...indexes) : Math.min(...indexes);
+}
+
+function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
+  const position = getPosition(match);
+  const { sentenceIndex, segmentIndex } = terms[position];
+  const isMain = terms
+    .slice(Math.max(0, position - MAX_EMPHASIS_DISTANCE), position + MAX_EMPHASIS_DISTANCE + 1)
+    .some((term) => term.segmentIndex === segmentIndex && EMPHASIS_WORDS.has(term.stem));
+  const finding = {
+    symptomId: match.phrase.symptom.id,
+    isPresent: !isDenied(terms, match),
+    sentenceIndex,
+    ...(isMain && { isMain }),
+  };
+  const isPeriodPain =
+    finding.isPresent &&
+    PELVIC_PAIN_IDS.has(finding.symptomId) &&
+    terms.some(
+      (term) => term.sentenceIndex === sentenceIndex && term.stem === 'period' && !term.isNegated,
+    );
+  return isPeriodPain ? [{ ...finding, symptomId: 'period-pain' }, finding] : [finding];
+}
+
+/**
+ * Reads lay text into present and denied symptoms, one finding for each, in order of mention.
+ * A symptom that is both reported and denied counts as present. Implied symptoms are not listed.
+ */
+export function readSymptoms(text: string): Finding[] {
+  const terms = readTerms(text, getTypoCorrector());
+  const matches = selectMatches(terms, findCandidates(terms));
+  const findings = sortDescending(matches, (match) => -getPosition(match)).flatMap((match) =>
+    createFindings(terms, match),
+  );
+  return [...groupBy(findings, ({ symptomId }) => symptomId).values()].map(
+    (mentions) =>
+      mentions.find(({ isMain }) => isMain) ??
+      mentions.find(({ isPresent }) => isPresent) ??
+      mentions[0],
+  );
+}
