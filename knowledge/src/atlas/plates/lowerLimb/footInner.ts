@@ -10,12 +10,12 @@ export function createFootInnerPlate(): Plate {
     {
       ...INNER_ANKLE_LANDMARKS,
       sole: ['sole', 234, 644],
-      archBump: ['bony bump of the arch', 184, 600],
-      archHollow: ['hollow under the bump', 183, 618],
+      archBump: ['knob of bone', 184, 600],
+      archHollow: ['hollow of the arch', 183, 618],
       bigToeJoint: ['big toe’s large joint', 77, 623],
-      jointHollow: ['dip behind the joint', 103, 631],
+      jointHollow: ['dip on the foot’s edge', 103, 631],
       metatarsalBase: ['base of the long bone', 141, 599],
-      metatarsalHollow: ['hollow under the bone', 131, 620],
+      metatarsalHollow: ['hollow in the arch', 131, 620],
     },
     transformToFootPlate,
   );

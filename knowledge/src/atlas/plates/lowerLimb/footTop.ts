@@ -56,18 +56,15 @@ export function createFootTopPlate(): Plate {
     bigNailCorner: ['inner base corner of the nail', 94, 63],
     littleNailCorner: ['outer base corner of the nail', 234, 113],
     firstWeb: ['web of the big and second toes', 132, 107],
-    secondWeb: ['web of the second and third toes', 163, 106],
-    fourthWeb: ['web of the fourth and little toes', 212, 134],
     behindFirstWeb: ['skin just behind the web', 132, 120],
     behindSecondWeb: ['skin just behind the web', 162, 119],
     behindFourthWeb: ['skin just behind the web', 212, 147],
     toeJoints: ['gap between the toe joints', 132, 163],
-    firstHollow: ['dip between the bones', 137, 208],
+    firstHollow: ['dip in the groove', 137, 208],
     firstJunction: ['meeting of the two bones', 141, 241],
     secondHollow: ['end of the groove', 163, 229],
     secondJunction: ['meeting of the two bones', 164, 252],
-    fourthHollow: ['dip between the bones', 212, 244],
-    fourthJunction: ['meeting of the two bones', 205, 269],
+    fourthHollow: ['dip before the bones meet', 212, 244],
     littleToeTendon: ['little toe’s tendon', 217, 198],
     ankleHollow: ['hollow at the front of the ankle', 164, 366],
     bigToeTendon: ['big toe’s tendon', 142, 320],
@@ -76,8 +73,11 @@ export function createFootTopPlate(): Plate {
   });
   // The standard has no proportional measure for the top of the foot; this is four finger widths.
   const ankleWidth = { from: landmarks.innerAnkle, to: landmarks.outerAnkle, cun: 3 };
-  const placeBesideNail = (corner: Landmark, toward: 'left' | 'right'): Placement =>
-    placeFrom(corner, [{ scale: ankleWidth, cun: 0.1, toward, wording: 'to the side' }]);
+  // A 0.1 cun ruler is omitted because the dot would cover it.
+  const placeBesideNail = (corner: Landmark, toward: 'left' | 'right'): Placement => ({
+    ...placeFrom(corner, [{ scale: ankleWidth, cun: 0.1, toward, wording: 'to the side' }]),
+    rulers: [],
+  });
   const placeInFirstGroove = (cun: number, guide: Landmark): Placement =>
     placeFrom(
       landmarks.toeJoints,
@@ -97,15 +97,15 @@ export function createFootTopPlate(): Plate {
     placements: {
       SP1: placeBesideNail(landmarks.bigNailCorner, 'left'),
       BL67: placeBesideNail(landmarks.littleNailCorner, 'right'),
-      LR2: placeAt(landmarks.behindFirstWeb, { landmarks: [landmarks.firstWeb] }),
-      ST44: placeAt(landmarks.behindSecondWeb, { landmarks: [landmarks.secondWeb] }),
-      GB43: placeAt(landmarks.behindFourthWeb, { landmarks: [landmarks.fourthWeb] }),
+      LR2: placeAt(landmarks.behindFirstWeb),
+      ST44: placeAt(landmarks.behindSecondWeb),
+      GB43: placeAt(landmarks.behindFourthWeb),
       LR3: placeAt(landmarks.firstHollow, { landmarks: [landmarks.firstJunction] }),
       '66.03': placeInFirstGroove(0.5, landmarks.firstWeb),
       '66.04': placeInFirstGroove(1.5, landmarks.firstJunction),
       '66.05': placeAt(landmarks.secondHollow, { landmarks: [landmarks.secondJunction] }),
       GB41: placeAt(landmarks.fourthHollow, {
-        landmarks: [landmarks.fourthJunction, landmarks.littleToeTendon],
+        landmarks: [landmarks.littleToeTendon],
       }),
       ST41: placeAt(landmarks.ankleHollow, {
         landmarks: [landmarks.bigToeTendon],

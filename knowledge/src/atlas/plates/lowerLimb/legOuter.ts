@@ -14,8 +14,9 @@ export function createLegOuterPlate(): Plate {
       outerDimple: ['outer dimple of the knee', 180, 142],
       shinEdge: ['edge of the shin bone', 192, 224],
       fibulaHead: ['head of the fibula', 247, 181],
-      fibulaHollow: ['hollow in front of the knob', 229, 200],
-      fibulaEdge: ['front edge of the fibula', 234, 462],
+      fibulaHollow: ['soft hollow', 229, 200],
+      fibula: ['fibula', 241, 290],
+      fibulaEdge: ['front edge of the fibula', 233, 490],
     },
     transform,
   );
@@ -32,10 +33,14 @@ export function createLegOuterPlate(): Plate {
     scales: { leg },
     placements: {
       GB34: placeAt(landmarks.fibulaHollow, { landmarks: [landmarks.fibulaHead] }),
-      '77.22': placeFrom(landmarks.outerDimple, [
-        { scale: leg, cun: 3, toward: landmarks.shinEdge, wording: 'down' },
-        { scale: leg, cun: 1.5, toward: 'left', wording: 'round to the outer side' },
-      ]),
+      '77.22': placeFrom(
+        landmarks.outerDimple,
+        [
+          { scale: leg, cun: 3, toward: landmarks.shinEdge, wording: 'down' },
+          { scale: leg, cun: 1.5, toward: 'left', wording: 'round to the outer side' },
+        ],
+        { landmarks: [landmarks.fibula] },
+      ),
       GB39: placeFrom(
         landmarks.outerAnkle,
         [{ scale: leg, cun: 3, toward: landmarks.fibulaEdge, wording: 'up' }],

@@ -16,8 +16,11 @@ export const KNEE_BONES = [
   '163,88 173,91 177,110 174,128 168,139 161,128 157,106',
 ];
 
-export const CALF_MUSCLE =
-  '272,146! 262,200 262,270 276,340 296,388! 310,340 316,295 311,240 295,186';
+export const PROFILE_MUSCLES = [
+  '136,-40! 146,16 163,62! 181,24 184,-40!',
+  '230,-40! 242,20 276,84! 292,30 299,-40!',
+  '276,150! 266,200 265,270 277,335 299,372! 310,340 316,295 311,240 296,188',
+];
 
 /** `footPointList` runs from the instep, round the toes, to the front of the heel. */
 export function traceLegProfile(footPointList: string): string {
@@ -30,8 +33,8 @@ export function traceProfileTendons(): string[] {
     traceShape(
       '302,372! 291,424 283,480 282,530 286,568 293,602! 283,594! 275,560 271,510 276,450',
     ),
-    traceBand('166,134 172,160 177,190', 9, 6),
-    traceBand('167,91 162,62 153,24', 12, 1),
+    traceBand('167,136 173,160 178,190', 8, 3),
+    traceBand('166,90 163,62 160,24', 12, 1),
   ];
 }
 
@@ -40,5 +43,5 @@ export function transformToLegPlate(point: Point): Point {
 }
 
 export function transformToFootPlate([x, y]: Point): Point {
-  return [x, y - 390];
+  return [x, y - 380];
 }

@@ -1,6 +1,11 @@
 import { traceBand, traceCurve, traceLongBone, traceShape } from '../../paths';
 import type { Layer } from '../../types';
-import { CALF_MUSCLE, KNEE_BONES, traceLegProfile, traceProfileTendons } from './legProfileArtwork';
+import {
+  KNEE_BONES,
+  PROFILE_MUSCLES,
+  traceLegProfile,
+  traceProfileTendons,
+} from './legProfileArtwork';
 
 export const OUTER_ANKLE = ['outer ankle bone', 243, 577] as const;
 
@@ -23,13 +28,13 @@ const NAILS = [
 ];
 
 const TIBIA = `186,146 214,143 246,144 252,155 244,170 222,184 200,204 192,230 195,290 206,380 220,460
-  230,520 234,560 220,566 206,562 208,512 204,455 196,380 187,290 181,218 177,190 183,168`;
+  230,520 231,558 220,565 206,562 208,512 204,455 196,380 187,290 181,218 177,190 183,168`;
 
 const FIBULA = `246,168 257,174 258,188 250,206 247,260 247,380 248,490 251,545 256,574 253,590 245,597
   235,589 231,572 235,542 236,490 236,380 235,260 236,208 235,182`;
 
 const TARSAL_BONES = [
-  '208,568 230,564 256,580 258,592 232,598 214,590 194,590 190,576',
+  '206,567 227,568 229,580 229,592 214,589 196,591 190,577',
   '200,604 218,602 242,608 264,596 285,594 295,612 290,630 274,637 250,632 222,630 200,628',
   '174,569 187,567 187,580 190,594 176,594',
   '166,602 180,599 196,603 196,616 195,629 180,630 166,622',
@@ -37,9 +42,9 @@ const TARSAL_BONES = [
 ];
 
 const MUSCLES = [
-  '214,190! 196,216 192,270 199,370 209,480! 219,380 223,270',
-  '254,204! 251,300 251,420 260,510! 275,450 294,386! 274,290',
-  CALF_MUSCLE,
+  '222,187! 202,206 195,240 199,320 213,470! 228,390 233,280 233,204',
+  '263,200! 251,230 250,320 251,420 260,510! 274,446 297,375! 275,337 263,270',
+  ...PROFILE_MUSCLES,
 ];
 
 export function createOuterLegLayers(): Layer[] {
@@ -63,12 +68,15 @@ export function createOuterLegLayers(): Layer[] {
         ...traceProfileTendons(),
         traceBand('280,10 277,80 268,134 252,172', 1, 8),
         ...['138,587 72,612', '142,592 78,622', '146,597 86,632', '152,601 94,641'].map((end) =>
-          traceBand(`213,470 210,522 193,558 ${end}`, 4, 2),
+          traceBand(`212,450 210,520 193,558 ${end}`, 3, 1.5),
         ),
       ],
     },
     { role: 'nail', paths: NAILS.map(traceShape) },
-    { role: 'crease', paths: [traceCurve('272,139 282,141 291,141')] },
-    { role: 'contour', paths: [...TOE_GAPS, '235,589 245,597 253,590 256,574'].map(traceCurve) },
+    {
+      role: 'crease',
+      paths: ['272,139 282,141 291,141', '231,572 235,589 245,597 253,590 256,574'].map(traceCurve),
+    },
+    { role: 'contour', paths: TOE_GAPS.map(traceCurve) },
   ];
 }

@@ -10,15 +10,15 @@ const OUTLINE = `106,-25! 96,20 87,70 86,130 92,200 103,267 118,330 130,372 134,
   250,122 251,170 255,240 260,310 262,355 265,390 267,420 273,448 273,474 269,515! 350,515! 350,-25!`;
 
 const MUSCLES = [
-  '116,90! 99,140 101,205 113,275 131,335 153,374! 160,345 152,260 136,160',
-  '196,210! 190,280 192,340 200,378 212,384 223,360 224,310 214,255',
-  '130,54! 126,120 134,200 150,275 168,326! 188,326! 194,265 183,185 158,110',
-  '224,96! 196,124 186,150! 212,210 230,262! 235,190 236,130',
-  '118,22! 142,86 182,168 212,245 226,330! 226,262 198,168 156,84',
+  '124,96! 103,135 101,205 113,275 131,335 151,368 162,364! 164,316! 147,268 131,200 124,140',
+  '195,218! 196,268 190,314! 192,350 199,378 212,383 222,360 220,312 210,258',
+  '131,62! 126,130 133,200 149,268 166,312! 177,320 188,312! 194,266 190,208 162,130',
+  '232,106! 206,84 164,62! 172,100 200,164 230,250! 235,190 237,140',
+  '118,22! 138,72 166,130 195,210 213,260 224,330! 227,266 198,168 160,84',
 ];
 
 const BONES = [
-  '160,362! 148,390 145,410 153,420 180,417 207,421 215,410 211,388 198,362!',
+  '162,372 149,390 145,410 153,420 180,417 207,421 215,410 211,392 197,376',
   '147,428 180,425 212,428 211,442 200,464 195,515! 168,515! 163,466 149,444',
   '143,446 151,450 152,462 149,480 150,515! 142,515! 141,478 138,458',
 ];
@@ -39,11 +39,15 @@ function createLayers(fingertip: Point): Layer[] {
     { role: 'bone', paths: [traceShape(KNEECAP)] },
     {
       role: 'crease',
-      paths: ['124,10 160,46 208,76 246,106', '368,10 332,46 284,76 246,106'].map(traceCurve),
+      paths: [
+        '318,421 304,416 295,404 294,390',
+        '124,10 160,44 204,68 232,88 246,106',
+        '368,10 332,44 288,68 260,88 246,106',
+      ].map(traceCurve),
     },
     ...transformLayers(
       [{ role: 'skin', paths: [traceHandAndForearm()] }, ...createHandBackSurfaceLayers()],
-      createHangingHandTransform(fingertip, 0.68, 169),
+      createHangingHandTransform(fingertip, 0.74, 169),
     ),
   ];
 }
@@ -53,12 +57,12 @@ export function createThighFrontPlate(): Plate {
     pubicLevel: ['level of the pubic bone', 180, 60],
     kneecapTop: ['top of the kneecap', 180, 384],
     kneecap: ['kneecap', 180, 403],
-    kneecapHollow: ['hollow above the kneecap', 180, 377],
+    kneecapHollow: ['central hollow', 180, 377],
     outerCorner: ['upper outer corner of the kneecap', 162, 387],
     innerCorner: ['upper inner corner of the kneecap', 198, 387],
     innerMuscle: ['teardrop-shaped muscle', 212, 318],
     tendonEdge: ['edge of the thigh tendon', 163, 322],
-    fingertip: ['tip of the middle finger', 102, 267],
+    fingertip: ['tip of the middle finger', 101, 258],
   });
   const thigh = { from: landmarks.kneecapTop, to: landmarks.pubicLevel, cun: 18 };
   const placeAboveKneecap = (corner: Landmark, toward: Landmark): Placement =>
