@@ -1,3 +1,5 @@
+import { getEntailedIds } from './relations';
+
 export interface Finding {
   symptomId: string;
   /** False when the symptom is denied. */
@@ -8,4 +10,11 @@ export interface Finding {
   isMain?: boolean;
   /** Scales the evidence, from 0 to the default of 1. */
   weight?: number;
+}
+
+/** Returns the ids of the present symptoms and of every symptom that they imply. */
+export function getPresentIds(findings: readonly Finding[]): Set<string> {
+  return new Set(
+    findings.flatMap(({ symptomId, isPresent }) => (isPresent ? getEntailedIds(symptomId) : [])),
+  );
 }

@@ -13,14 +13,12 @@ export interface Phrase {
 
 /** Keyed by each phrase's rarest stem, so that a text has few phrases to try. */
 export const getPhrasesByStem = memoize(() => {
-  const allPhrases = symptoms
-    .getAll()
-    .flatMap((symptom) =>
-      symptom.phrases.map((text): Phrase => ({
-        symptom,
-        stems: readTerms(text).map(({ stem }) => stem),
-      })),
-    );
+  const allPhrases = symptoms.getAll().flatMap((symptom) =>
+    symptom.phrases.map((text): Phrase => ({
+      symptom,
+      stems: readTerms(text).map(({ stem }) => stem),
+    })),
+  );
   const phrases = [...groupBy(allPhrases, ({ stems }) => stems.join(' ')).values()].map(
     ([first]) => first,
   );
