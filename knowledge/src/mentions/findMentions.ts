@@ -36,7 +36,7 @@ const getMatcher = memoize(() =>
     ...conditions
       .getAll()
       .flatMap(({ id, name, medicalName, chineseName }) =>
-        toEntries('condition', id, [name, id, medicalName, chineseName]),
+        toEntries('condition', id, [name, `${name}s`, id, medicalName, chineseName]),
       ),
     ...conditions.getAll().flatMap(({ id, aliases }) => {
       const safeAliases = aliases.filter(

@@ -42,13 +42,13 @@ export function getContext(
  * overlaps. Of entries with the same name, the first wins.
  */
 export function createNameMatcher(entries: readonly NameEntry[]): (text: string) => Mention[] {
-  const entriesByKey = new Map<string, NameEntry>();
+  const entriesByKey = new Map<string, NameEntry[]>();
   const keyPrefixes = new Set<string>();
   for (const entry of entries) {
     const tokens = foldText(entry.name).match(TOKEN) ?? [];
     tokens.forEach((_, index) => keyPrefixes.add(tokens.slice(0, index).join(' ')));
     for (const key of [tokens.join(' '), tokens.join('')]) {
-      if (!entriesByKey.has(key)) entriesByKey.set(key, entry);
+      entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
     }
   }
 
@@ -58,14 +58,20 @@ export function createNameMatcher(entries: readonly NameEntry[]): (text: string)
     let partialNames: { key: string; start: number }[] = [];
     let end = 0;
     for (const { 0: token, index } of foldedText.matchAll(TOKEN)) {
-      if (!NAME_SEPARATOR.test(foldedText.slice(end, index))) partialNames = [];
+      const separator = foldedText.slice(end, index);
       end = index + token.length;
+      // A one-word qualifier in brackets belongs to the name: "chamomile (German)".
+      const isQualifier = separator === ' (' && foldedText[end] === ')';
+      if (!isQualifier && !NAME_SEPARATOR.test(separator)) partialNames = [];
       const candidates = partialNames.map(({ key, start }) => ({ key: `${key} ${token}`, start }));
       candidates.push({ key: token, start: index });
       for (const { key, start } of candidates) {
-        const entry = entriesByKey.get(key);
-        if (entry && text.startsWith(entry.requiredPrefix ?? '', start)) {
-          mentions.push({ type: entry.type, id: entry.id, start, end });
+        const entry = entriesByKey
+          .get(key)
+          ?.find(({ requiredPrefix = '' }) => text.startsWith(requiredPrefix, start));
+        if (entry) {
+          const mentionEnd = isQualifier && start < index ? end + 1 : end;
+          mentions.push({ type: entry.type, id: entry.id, start, end: mentionEnd });
         }
       }
       partialNames = candidates.filter(({ key }) => keyPrefixes.has(key));

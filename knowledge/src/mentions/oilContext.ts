@@ -14,10 +14,11 @@ const OTHER_SENSE_AFTER =
 const AMBIGUOUS_ALIAS =
   /^(?:orange|pepper|balm|everlasting|aspic|all.?heal|biota|celery|spruce|fresh ginger)$/;
 
-/** "Rose" is a noun at the start of a clause or after one of these words, and else a verb. */
-const NOUN_POSITION =
-  /(?:^|[^a-z\d ]|\b(?:and|or|but|of|with|without|for|to|as|like|than|not|no|is|both|while|because|about|includ\w+|try|us(?:e|es|ing)|add(?:s|ing)?|avoid(?:ing)?|choose|prefer|consider|suggest|recommend|blend|mix|dilute|diffuse|apply|inhale|skip|out|diluted|pure|little|some)) *$/;
-const VERB_COMPLEMENT = /^ (?:up|from|above|again|(?:to|by) \d|(?:slow|quick|sharp|sudden)ly)/;
+/** What stands before and after "rose" when it is a verb. */
+const VERB_SUBJECT =
+  /\b(?:i|you|he|she|it|we|they|who|which|temperature|fever|pressure|pulse|rate|sugar|levels?|pain|heat|fire|yang|qi|anger|sun|steam) (?:\w+ly )?$/;
+const VERB_COMPLEMENT =
+  /^ (?:up|from|above|again|overnight|(?:to|by) \d|(?:slow|quick|sharp|sudden)ly)/;
 
 function isListedWithOil(text: string, left?: Mention, right?: Mention): boolean {
   return (
@@ -38,6 +39,6 @@ export function isOilInContext(
   if (OTHER_SENSE_BEFORE.test(before) || OTHER_SENSE_AFTER.test(after)) return false;
   if (isListedWithOil(text, neighbours.previous, mention)) return true;
   if (isListedWithOil(text, mention, neighbours.next)) return true;
-  if (name === 'rose') return NOUN_POSITION.test(before) && !VERB_COMPLEMENT.test(after);
+  if (name === 'rose') return !VERB_SUBJECT.test(before) && !VERB_COMPLEMENT.test(after);
   return !AMBIGUOUS_ALIAS.test(name);
 }

@@ -1,6 +1,7 @@
 import { removeDuplicates, sumBy } from '../arrays';
+import { correctWord } from './correctWord';
 import type { Match } from './matchNames';
-import { findDocuments, getTypoCorrector, type SearchDocument } from './searchIndex';
+import { findDocuments, type SearchDocument } from './searchIndex';
 import { getStem } from './words';
 
 export interface QueryWord {
@@ -16,6 +17,12 @@ const CREDITS = { otherName: 0.7, details: 0.45 };
 const BASE_SCORE = 0.7;
 const NAME_COVERAGE_BONUS = 0.25;
 const UNKNOWN_WORD_WEIGHT = 0.15;
+const MIN_PREFIX_LENGTH = 3;
+/** Breaks ties in favour of the document with the words in more of its names. */
+const MEAN_SCORE_BONUS = 0.04;
+/** An item for children or pregnancy is a weaker match for a query that mentions neither. */
+const AUDIENCE_STEM = /^(?:child|pregnan)/;
+const OTHER_AUDIENCE_FACTOR = 0.5;
 
 function findStem(stem: string, quality: number): QueryWord {
   const credits = new Map<SearchDocument, number>();
@@ -39,9 +46,9 @@ function findPrefix(prefix: string): QueryWord {
 export function resolveWord(word: string, isLast: boolean): QueryWord {
   const exactWord = findStem(getStem(word), QUALITY.exact);
   if (exactWord.credits.size > 0) return exactWord;
-  const completedWord = isLast ? findPrefix(word) : undefined;
+  const completedWord = isLast && word.length >= MIN_PREFIX_LENGTH ? findPrefix(word) : undefined;
   if (completedWord?.credits.size) return completedWord;
-  return findStem(getStem(getTypoCorrector()(word)), QUALITY.corrected);
+  return findStem(getStem(correctWord(word)), QUALITY.corrected);
 }
 
 /** A word found in few documents says more than a common one such as "pain". */
@@ -49,21 +56,37 @@ function getWeight({ credits }: QueryWord): number {
   return credits.size === 0 ? UNKNOWN_WORD_WEIGHT : 1 / Math.log2(8 + credits.size);
 }
 
-/** Returns 0 unless the document has most of the query, or the query has one of its names. */
+/** True if the document has every word, its names have most, or the query starts with its genus. */
+function hasEnoughWords(document: SearchDocument, queryWords: QueryWord[]): boolean {
+  if (queryWords.every(({ credits }) => credits.has(document))) return true;
+  const nameWords = queryWords.filter(({ credits }) => credits.get(document) === CREDITS.otherName);
+  const queryCoverage = nameWords.length / queryWords.length;
+  const [firstWord] = queryWords;
+  const hasGenus = document.record.genus && firstWord.stems.has(getStem(document.record.genus));
+  return queryCoverage > 0.5 || Boolean(hasGenus);
+}
+
+/** Returns 0 unless the document has enough of the query, or the query has one of its names. */
 function scoreDocument(document: SearchDocument, queryWords: QueryWord[]): number {
   const foundWords = queryWords.filter(({ credits }) => credits.has(document));
-  const hasMostWords = foundWords.length > queryWords.length / 2;
   const isFound = (stem: string): boolean => foundWords.some(({ stems }) => stems.has(stem));
-  const scores = document.names.map(({ stems, weight }) => {
+  const names = hasEnoughWords(document, queryWords)
+    ? document.names
+    : document.names.filter(({ stems }) => stems.every(isFound));
+  const scores = names.map(({ stems, weight }) => {
     const nameCoverage = stems.filter(isFound).length / stems.length;
-    if (!hasMostWords && nameCoverage < 1) return 0;
     const foundWeight = sumBy(foundWords, (word) => {
       const isInName = stems.some((stem) => word.stems.has(stem));
       return getWeight(word) * word.quality * (isInName ? 1 : (word.credits.get(document) ?? 0));
     });
     return weight * foundWeight * (BASE_SCORE + NAME_COVERAGE_BONUS * nameCoverage);
   });
-  return Math.max(...scores) / sumBy(queryWords, getWeight);
+  const meanScore = sumBy(scores, (score) => score) / document.names.length;
+  const score =
+    (Math.max(0, ...scores) + MEAN_SCORE_BONUS * meanScore) / sumBy(queryWords, getWeight);
+  const [title] = document.names;
+  const isForOtherAudience = title.stems.some((stem) => AUDIENCE_STEM.test(stem) && !isFound(stem));
+  return isForOtherAudience ? score * OTHER_AUDIENCE_FACTOR : score;
 }
 
 /** Matches the words in any order, and scores each document by its best-fitting name. */

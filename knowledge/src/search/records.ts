@@ -14,6 +14,8 @@ import type { ContentReference } from '../taxonomy';
 export interface SearchRecord extends ContentReference {
   name: string;
   pinyin?: string;
+  /** In lower case. Lets a species that the library lacks find its relatives. */
+  genus?: string;
   formalNames: string[];
   aliases: string[];
   layPhrases?: string[];
@@ -36,6 +38,7 @@ function toOilRecord(oil: Oil, usage: number): SearchRecord {
     id: oil.id,
     name: oil.name,
     pinyin: oil.pinyin,
+    genus: oil.kind === 'single' ? oil.latinName.toLowerCase().split(' ')[0] : undefined,
     formalNames: oil.kind === 'single' ? [oil.chineseName, oil.latinName] : [oil.chineseName],
     aliases: oil.aliases,
     details: [

@@ -1,11 +1,10 @@
-import { parseAcupointCode } from '../acupoints/codes';
-import { findAcupointMentions } from '../acupoints/mentions';
 import { groupBy, sortDescending } from '../arrays';
 import { conditions } from '../library/conditions';
 import type { ContentReference, ContentType } from '../taxonomy';
 import { matchMisspeltNames, matchNames, type Match } from './matchNames';
 import { matchWords, QUALITY, resolveWord } from './matchWords';
-import { removeStopWords, tokenizeLines } from './words';
+import { findByCode, removeQuotes, tokenizeQuery } from './parseQuery';
+import { removeStopWords } from './words';
 
 export const MAX_QUERY_LENGTH = 100;
 const MAX_RESULTS = 50;
@@ -13,17 +12,6 @@ const POPULARITY_BONUS = 0.08;
 const TONE_BONUS = 1;
 const KEYWORDS_ONLY_FACTOR = 0.85;
 const MIN_CLOSE_SCORE = 0.7;
-
-const QUOTES = /["“”„«»'‘’`]/g;
-/** "Essential oil", "point" and "what to do about", after a name. */
-const CHINESE_SUFFIX = /(?<=[\u3400-\u9fff])\s*(?:精油|穴位?|怎[么麼][办辦])/g;
-
-function findByCode(query: string): ContentReference[] {
-  if (!/\d/.test(query)) return [];
-  const codeId = parseAcupointCode(query);
-  const ids = codeId ? [codeId] : findAcupointMentions(query).map(({ acupointId }) => acupointId);
-  return ids.map((id) => ({ type: 'acupoint', id }));
-}
 
 function findMatches(words: string[]): Match[] {
   const keywords = removeStopWords(words);
@@ -78,10 +66,10 @@ function listProtocolItems([bestMatch]: Match[]): ContentReference[] {
  */
 export function search(text: string, type?: ContentType): ContentReference[] {
   if (text.length > MAX_QUERY_LENGTH) return [];
-  const words = tokenizeLines(text.replace(CHINESE_SUFFIX, '')).flat();
+  const words = tokenizeQuery(text);
   if (words.length === 0) return [];
 
-  const query = text.normalize('NFKC').replace(QUOTES, '').replace(/\s+/g, ' ');
+  const query = removeQuotes(text);
   const matches = rankMatches(findMatches(words), query);
   const references = [
     ...findByCode(query),

@@ -1,9 +1,8 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
 import { removeDuplicates } from '../arrays';
 import { memoize } from '../memoize';
-import { createTypoCorrector } from '../text/typoCorrector';
 import { listSearchRecords, type SearchRecord } from './records';
-import { getStem, removeStopWords, tokenizeLines } from './words';
+import { getStem, isCorrectable, removeStopWords, tokenizeLines } from './words';
 
 export interface IndexedName {
   /** The words joined without separators, so that spacing never matters. */
@@ -44,30 +43,38 @@ function createDocument(
   const lines = tokenizeLines(
     [...weightedNames.map(({ text }) => text), record.details.join(' ')].join('\n'),
   );
-  const nameWords: string[] = [];
+  const nameWords = new Set<string>();
   const names = weightedNames.map(({ weight }, index) => {
     const words = lines[index] ?? [];
-    const keywords = removeStopWords(words);
-    const stems = keywords.map(stem);
-    // An unfinished word can be longer than its stem ("constipati"), so both forms are indexed.
-    nameWords.push(...keywords, ...stems);
+    const stems = removeStopWords(words).map((word) => {
+      const wordStem = stem(word);
+      // An unfinished word can be longer than its stem ("constipati"), so both forms are indexed.
+      nameWords.add(word).add(wordStem);
+      return wordStem;
+    });
     return { key: words.join(''), stems, weight };
   });
-  const detailStems = removeStopWords(lines[names.length] ?? []).map(stem);
+  const correctableNames = names.filter(
+    ({ key, weight }) => weight > NAME_WEIGHTS.layPhrase && isCorrectable(key),
+  );
   return {
     id,
     record,
     names,
-    keys: names.map(({ key }) => key).join(' '),
-    words: nameWords.join(' '),
-    details: detailStems.join(' '),
+    keys: correctableNames.map(({ key }) => key).join(' '),
+    words: [...nameWords].join(' '),
+    details: removeStopWords(removeDuplicates(lines[names.length] ?? []))
+      .map(stem)
+      .join(' '),
   };
 }
 
-const getIndex = memoize(() => {
+export const getIndex = memoize(() => {
   const stemsByWord = new Map<string, string>();
   const getCachedStem = (word: string): string => {
-    const stem = stemsByWord.get(word) ?? getStem(word);
+    const cachedStem = stemsByWord.get(word);
+    if (cachedStem) return cachedStem;
+    const stem = getStem(word);
     stemsByWord.set(word, stem);
     return stem;
   };
@@ -78,14 +85,12 @@ const getIndex = memoize(() => {
     fields: [...FIELDS],
     // MiniSearch scans a radix tree node's children linearly. Percent-encoding keeps a thousand
     // Chinese characters from becoming children of the root.
-    tokenize: (text) => removeDuplicates(encodeURIComponent(text).split('%20')),
+    tokenize: (text) => encodeURIComponent(text).split('%20'),
     processTerm: (term) => term,
   });
   miniSearch.addAll(documents);
   return { documents, miniSearch, vocabulary: [...stemsByWord.keys()] };
 });
-
-export const getTypoCorrector = memoize(() => createTypoCorrector(getIndex().vocabulary));
 
 /** Returns the documents that match `term` in `field`, each with the indexed terms it matched. */
 export function findDocuments(

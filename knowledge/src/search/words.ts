@@ -10,7 +10,8 @@ const WORD = /[a-z\d]+|[\u3400-\u9fff]/g;
 const STOP_WORDS = createWordSet(`
   a an the and or of for to in on at with from about i me my am is are it have has got do does what
   which how where when can x very really best good help helps remedy remedies relief relieve treat
-  treatment cure natural essential oil oils eo aromatherapy point points acupoint problem problems`);
+  treatment cure natural essential oil oils eo aromatherapy point points acupoint problem problems
+  always all time constant constantly`);
 
 /** The first word of each group stands for the others. */
 const SYNONYM_GROUPS = [
@@ -20,6 +21,7 @@ const SYNONYM_GROUPS = [
   'urine pee peeing wee weeing urinate urinating urination',
   'stool poo poop pooing pooping',
   'period menstrual menstruation menses',
+  'blocked backed bunged clogged stuffed',
   'pregnancy pregnant',
   'eat food foods diet',
 ];
@@ -53,4 +55,9 @@ export function removeStopWords(words: string[]): string[] {
 
 export function getStem(word: string): string {
   return word.length === 1 ? word : stemWord(getSynonyms().get(word) ?? word);
+}
+
+/** One edit turns a code or a Chinese name into another, so only Latin letters are corrected. */
+export function isCorrectable(word: string): boolean {
+  return /^[a-z]+$/.test(word);
 }
