@@ -20,3 +20,13 @@ export function formatSlug(slug: string): string {
 export function formatAcupointName({ code, name }: { code: string; name: string }): string {
   return code === name ? name : `${code} ${name}`;
 }
+
+export function formatOilPrecautions({
+  name,
+  precautions,
+}: {
+  name: string;
+  precautions: string[];
+}): string {
+  return `${name}: ${precautions.join(' ')}`;
+}

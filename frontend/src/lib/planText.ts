@@ -3,6 +3,7 @@ import { formatCount, formatList } from '@fragrant-path/knowledge/formatting';
 import { CAUTION_LABELS } from '@fragrant-path/knowledge/people/cautionLabels';
 import { ADULT_AGE_YEARS } from '@fragrant-path/knowledge/people/resolveProfile';
 import { getDilutionPct } from '@fragrant-path/knowledge/recipes/limits';
+import { describeUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
 import type { Plan, Profile } from '@fragrant-path/knowledge/schemas/plan';
 import type { PersonalPlan, SavedPattern } from '../types/history';
 import { formatAge } from './age';
@@ -30,10 +31,6 @@ export function describeMixing({ oils, carrierMl }: Plan): string {
     carrierMl,
   );
   return `Add to ${carrierMl} ml of a carrier oil, such as jojoba or sunflower, and shake. This is the blend, a ${Number(dilutionPct.toFixed(2))}% dilution.`;
-}
-
-export function describeUnsuitableGroups(groups: string[]): string {
-  return `Not for ${formatList(groups, 'or')}.`;
 }
 
 export function formatPlanLines(personalPlan: PersonalPlan | null): string[] {

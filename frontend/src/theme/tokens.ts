@@ -20,6 +20,7 @@ export const colors = {
   accent: '#6D5BBF',
   accentMark: '#8979E1',
   pink: '#AE467E',
+  pinkMark: '#FF8FC7',
   pinkTint: '#FCE8F4',
   success: '#007D5F',
   successTint: '#E1F5EE',

@@ -1,4 +1,5 @@
 import { groupBy, removeDuplicates, sortDescending, sumBy } from '../arrays';
+import { formatOilPrecautions } from '../formatting';
 import { MAX_DILUTION_PCT } from '../recipes/limits';
 import type { AuthoredBlend, Blend, OilComponent, OilSafety, SingleOil } from '../schemas/oil';
 import { getNearestNature, getWarmth } from './nature';
@@ -75,7 +76,7 @@ export function deriveBlend(blend: AuthoredBlend, getSingleOil: (id: string) => 
     tastes: rankByShare(weightedOils, (oil) => oil.tastes).slice(0, MAX_BLEND_TASTES),
     meridians: rankByShare(weightedOils, (oil) => oil.meridians).slice(0, MAX_BLEND_MERIDIANS),
     components: deriveComponents(weightedOils),
-    precautions: weightedOils.map(({ oil }) => `${oil.name}: ${oil.precautions.join(' ')}`),
+    precautions: weightedOils.map(({ oil }) => formatOilPrecautions(oil)),
     citations: [],
   };
 }

@@ -90,7 +90,9 @@ function getAreaRestriction(area: ApplicationArea): Screenable {
 }
 
 function formatAreas(areas: ApplicationArea[]): string {
-  return formatList(areas).replace(/-/g, ' ');
+  return formatList(
+    areas.map((area) => (area === 'neck' ? 'back of the neck' : area.replace('-', ' '))),
+  );
 }
 
 /** Replaces a usage whose method or areas do not suit the person with a light massage elsewhere. */

@@ -9,6 +9,10 @@ import { AGE_LIMITS, MIN_AGE_YEARS, PREGNANCY_MAX_PCT } from './limits';
 export type Screenable = Pick<OilSafety, 'avoid'> &
   Partial<Pick<OilSafety, 'minAgeYears' | 'hazardous'>>;
 
+export function describeUnsuitableGroups(groups: string[]): string {
+  return `Not for ${formatList(groups, 'or')}.`;
+}
+
 /** Returns why `item` does not suit `profile`, or undefined if nothing on record rules it out. */
 export function findExclusionReason(item: Screenable, profile: Profile): string | undefined {
   if (item.hazardous) return 'Too hazardous for home use.';
@@ -18,7 +22,7 @@ export function findExclusionReason(item: Screenable, profile: Profile): string 
     .filter((caution) => profile.cautions.includes(caution))
     .map((caution) => CAUTION_LABELS[caution].group);
   const groups = [...ageGroups, ...cautionGroups];
-  return groups.length > 0 ? `Not for ${formatList(groups, 'or')}.` : undefined;
+  return groups.length > 0 ? describeUnsuitableGroups(groups) : undefined;
 }
 
 export function isSuitable(item: Screenable, profile: Profile): boolean {

@@ -111,9 +111,9 @@ export function CheckboxChips<Value>({
 const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm + 1,
     paddingHorizontal: spacing.md,
-    marginVertical: 3,
+    marginVertical: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.softFill,
   },

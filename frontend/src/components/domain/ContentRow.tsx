@@ -36,7 +36,7 @@ const ROW_BUILDERS: Record<ContentType, (id: string) => RowContent | undefined> 
     return (
       oil && {
         title: oil.name,
-        caption: `${capitalize(oil.nature)} · ${oil.kind === 'blend' ? oil.principle : oil.latinName}`,
+        caption: `${oil.hazardous ? 'Hazardous' : capitalize(oil.nature)} · ${oil.kind === 'blend' ? oil.principle : oil.latinName}`,
         leading: <OilPicture oil={oil} size={48} />,
       }
     );

@@ -1,4 +1,4 @@
-import { sortDescending } from '@fragrant-path/knowledge/arrays';
+import { groupBy, sortDescending } from '@fragrant-path/knowledge/arrays';
 import type { ConditionPattern } from '@fragrant-path/knowledge/library/conditions';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../lib/navigation';
@@ -44,11 +44,13 @@ export function PatternLinks({ links }: { links: PatternLink[] }): ReactElement 
   );
 }
 
-/** Links to the patterns that use an oil or a point, with the free, everyday conditions first. */
+/** Links to the patterns that use an oil or a point: one per condition first, free conditions leading. */
 export function RelatedPatterns({ patterns }: { patterns: ConditionPattern[] }): ReactElement {
-  return (
-    <PatternLinks
-      links={sortDescending(patterns, ({ condition }) => Number(condition.free)).map(toPatternLink)}
-    />
-  );
+  const freeFirst = sortDescending(patterns, ({ condition }) => Number(condition.free));
+  const groups = [...groupBy(freeFirst, ({ condition }) => condition.id).values()];
+  const ordered = [
+    ...groups.map((group) => group[0]),
+    ...groups.flatMap((group) => group.slice(1)),
+  ];
+  return <PatternLinks links={ordered.map(toPatternLink)} />;
 }

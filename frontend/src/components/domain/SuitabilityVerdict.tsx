@@ -2,11 +2,11 @@ import { HEALTHY_ADULT } from '@fragrant-path/knowledge/people/resolveProfile';
 import { getMaxDilutionPct } from '@fragrant-path/knowledge/recipes/limits';
 import {
   findExclusionReason,
+  describeUnsuitableGroups,
   listUnsuitableGroups,
   type Screenable,
 } from '@fragrant-path/knowledge/recipes/screening';
 import type { ReactElement } from 'react';
-import { describeUnsuitableGroups } from '../../lib/planText';
 import { useActivePerson } from '../../store/personStore';
 import { Banner } from '../base/Banner';
 

@@ -40,7 +40,7 @@ export function AssessmentScreen({ navigation }: ScreenProps<'Assessment'>): Rea
     <QuestionStep
       title={TOOLS.assessment.name}
       question={question.text}
-      hint="Think about the past year."
+      hint="Over the past year, how often?"
       stepIndex={stepIndex}
       stepCount={questions.length}
       onChangeStep={setStepIndex}

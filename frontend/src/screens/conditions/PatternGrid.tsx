@@ -6,9 +6,8 @@ import { AppText } from '../../components/base/AppText';
 import { choiceStyles } from '../../components/base/ChoiceCard';
 import { Icon } from '../../components/base/Icon';
 import { Column, Grid, Row } from '../../components/base/Layout';
-import { Tag } from '../../components/base/Tag';
 import { Touchable } from '../../components/base/Touchable';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 
 interface PatternGridProps {
   patterns: Pattern[];
@@ -36,9 +35,11 @@ export function PatternGrid({ patterns, selectedId, onSelect }: PatternGridProps
               {isSelected && <Icon name="checkCircle" size={18} />}
               <AppText variant="bodyStrong">{name}</AppText>
             </Row>
-            <Column gap="xs" align="flex-start">
+            <Column gap="xs">
               {labels.map((label) => (
-                <Tag key={label} tone="pink" label={label} />
+                <AppText key={label} variant="caption" color="pink" style={styles.keySymptom}>
+                  {label}
+                </AppText>
               ))}
             </Column>
           </Touchable>
@@ -50,4 +51,5 @@ export function PatternGrid({ patterns, selectedId, onSelect }: PatternGridProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'flex-start', gap: spacing.sm },
+  keySymptom: { paddingLeft: spacing.sm - 2, borderLeftWidth: 2, borderLeftColor: colors.pinkMark },
 });

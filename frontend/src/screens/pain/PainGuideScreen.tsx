@@ -42,16 +42,16 @@ export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): React
   if (selection && isUnmatched)
     return <NoPainMatchScreen selection={selection} onEdit={() => setIsUnmatched(false)} />;
 
+  const outcome = selection && evaluatePain(selection);
   const selectRegion = (selectedRegionId: string): void => {
     if (selectedRegionId !== regionId) setWarningSignIds([]);
     setRegionId(selectedRegionId);
   };
   const submitSelection = (): void => {
-    if (!selection || !navigation.isFocused()) return;
-    const outcome = evaluatePain(selection);
+    if (!selection || !outcome || !navigation.isFocused()) return;
     if (outcome.kind === 'match')
       navigation.replace('PainResult', { id: savePainResult(selection, outcome) });
-    else setIsUnmatched(outcome.kind === 'none');
+    else setIsUnmatched(true);
   };
 
   const steps = [
@@ -120,8 +120,12 @@ export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): React
     },
   ];
   const { question, hint, isAnswered, content } = steps[stepIndex];
+  // Some answers are urgent only in combination. Those block the last step, where all are known.
+  const isLastStep = stepIndex === steps.length - 1;
   const urgentAdvice =
-    regionId === undefined ? undefined : findUrgentAdvice(regionId, warningSignIds);
+    isLastStep && outcome?.kind === 'urgent'
+      ? outcome.advice
+      : regionId && findUrgentAdvice(regionId, warningSignIds);
   return (
     <QuestionStep
       title={TOOLS.pain.name}

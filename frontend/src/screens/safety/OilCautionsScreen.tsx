@@ -1,5 +1,8 @@
 import { oils } from '@fragrant-path/knowledge/library/oils';
-import { listUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
+import {
+  describeUnsuitableGroups,
+  listUnsuitableGroups,
+} from '@fragrant-path/knowledge/recipes/screening';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +12,6 @@ import { StackScreen } from '../../components/base/Screen';
 import { TextList } from '../../components/base/TextList';
 import { SearchableList } from '../../components/domain/SearchableList';
 import { describeSkinLimit } from '../../lib/oilSafetyText';
-import { describeUnsuitableGroups } from '../../lib/planText';
 import { spacing } from '../../theme/tokens';
 
 function OilCautions({ oil }: { oil: Oil }): ReactElement {

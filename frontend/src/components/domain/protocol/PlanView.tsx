@@ -1,12 +1,15 @@
-import { formatSlug } from '@fragrant-path/knowledge/formatting';
+import { formatOilPrecautions, formatSlug } from '@fragrant-path/knowledge/formatting';
+import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
+import { describeUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
 import type { Plan } from '@fragrant-path/knowledge/schemas/plan';
 import type { ReactElement, ReactNode } from 'react';
-import { describeRecipient, describeUnsuitableGroups } from '../../../lib/planText';
+import { describeRecipient } from '../../../lib/planText';
 import type { PersonalPlan } from '../../../types/history';
 import { AppText, Heading } from '../../base/AppText';
 import { Banner } from '../../base/Banner';
 import { Panel } from '../../base/Card';
+import { Disclosure } from '../../base/Disclosure';
 import { Divider } from '../../base/ItemList';
 import { Column } from '../../base/Layout';
 import { LabelledValue, TextList } from '../../base/TextList';
@@ -50,6 +53,16 @@ function PlanSteps({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
+/** Precautions that screening cannot apply, such as allergies. They are shown for locked oils too. */
+function OilPrecautions({ plan }: { plan: Plan }): ReactElement {
+  const planOils = plan.oils.flatMap(({ oilId }) => singleOils.findById(oilId) ?? []);
+  return (
+    <Disclosure title="Allergies, medicines and each oil’s precautions">
+      <TextList variant="caption" items={planOils.map(formatOilPrecautions)} />
+    </Disclosure>
+  );
+}
+
 export function PlanView({
   personalPlan,
   bottlePicker,
@@ -87,6 +100,7 @@ export function PlanView({
           <TextList variant="caption" items={plan.cautions} />
         </Banner>
       )}
+      {plan.oils.length > 0 && <OilPrecautions plan={plan} />}
     </Column>
   );
 }
