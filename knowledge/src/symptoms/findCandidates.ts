@@ -1,7 +1,14 @@
 import { groupBy } from '../arrays';
 import { getPhrasesByStem, type Phrase } from './phraseIndex';
 import type { Term } from './terms';
-import { BARE_ADJECTIVES, LIGHT_WORDS, ORDERED_WORDS, SUBJECTS, TOPICS } from './wordClasses';
+import {
+  BARE_ADJECTIVES,
+  COMPARATIVES,
+  LIGHT_WORDS,
+  ORDERED_WORDS,
+  SUBJECTS,
+  TOPICS,
+} from './wordClasses';
 
 /** How closely the words of a match belong together, closest first. */
 export const REACHES = ['segment', 'sentence', 'topic', 'bare'] as const;
@@ -102,6 +109,9 @@ function createCandidate(
   );
   const contentWordCount = phrase.stems.filter((stem) => !LIGHT_WORDS.has(stem)).length;
   if (!reach || (contentWordCount <= 1 && skipped.length > 0)) return undefined;
+  const isComparative = (stem: string): boolean => COMPARATIVES.has(stem);
+  if (phrase.stems.some(isComparative) && skipped.some(({ stem }) => isComparative(stem)))
+    return undefined;
   const isInOrder = sortedIndexes.every((index, position) => index === indexes[position]);
   const quality =
     contentWordCount + 0.1 * indexes.length - 0.6 * skipped.length + (isInOrder ? 0.05 : 0);

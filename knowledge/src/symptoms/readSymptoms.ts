@@ -3,8 +3,9 @@ import { createWordSet } from '../text/wordSet';
 import { findCandidates, type Candidate } from './findCandidates';
 import type { Finding } from './findings';
 import { getTypoCorrector } from './phraseIndex';
+import { readQuantities } from './readQuantities';
 import { isDenied, selectMatches } from './selectMatches';
-import { readTerms, type Term } from './terms';
+import { readTerms, SENTENCE_BOUNDARY, type Term } from './terms';
 import { EMPHASIS_WORDS } from './wordClasses';
 
 const MAX_EMPHASIS_DISTANCE = 3;
@@ -44,8 +45,21 @@ function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
 export function readSymptoms(text: string): Finding[] {
   const terms = readTerms(text, getTypoCorrector());
   const matches = selectMatches(terms, findCandidates(terms));
-  const findings = sortDescending(matches, (match) => -getPosition(match)).flatMap((match) =>
+  const phraseFindings = sortDescending(matches, (match) => -getPosition(match)).flatMap((match) =>
     createFindings(terms, match),
+  );
+  const quantityFindings = text
+    .split(SENTENCE_BOUNDARY)
+    .flatMap((sentence, sentenceIndex) =>
+      readQuantities(sentence).map((symptomId): Finding => ({
+        symptomId,
+        isPresent: true,
+        sentenceIndex,
+      })),
+    );
+  const findings = sortDescending(
+    [...phraseFindings, ...quantityFindings],
+    ({ sentenceIndex = 0 }) => -sentenceIndex,
   );
   return [...groupBy(findings, ({ symptomId }) => symptomId).values()].map(
     (mentions) =>

@@ -7,13 +7,24 @@ import { LIGHT_WORDS, SHAREABLE_WORDS, SUBJECTS } from './wordClasses';
 /** "Relieved by heat" reports no heat, so these groups' matches keep their words to themselves. */
 const CIRCUMSTANCE_GROUPS = createWordSet('better worse cause thirst');
 
+const MAX_CIRCUMSTANCE_GAP = 2;
+
 /** These hold even inside a longer match: "dull headache", "diarrhoea after eating". */
 const NESTABLE_SYMPTOM_IDS = createWordSet(`headache diarrhoea constipation dizziness cough thirst
-  fever dry-mouth dry-throat palpitations vomiting belching bloating period-clots loose-stools
+  fever dry-mouth dry-throat palpitations vomiting belching period-clots loose-stools
   sneezing abdominal-pain low-back-pain sore-throat flatulence piles eczema chills cold-limbs`);
 
 function isCircumstance({ phrase }: Candidate): boolean {
   return CIRCUMSTANCE_GROUPS.has(phrase.symptom.group);
+}
+
+function isPainQuality({ phrase }: Candidate): boolean {
+  return phrase.symptom.group === 'pain-quality';
+}
+
+/** "Dull pain" leaves the word "pain" free for the match that says where it is. */
+function isClaimed(candidate: Candidate, { stem }: Term): boolean {
+  return !(isPainQuality(candidate) && stem === 'pain');
 }
 
 function getPriority(candidate: Candidate): number {
@@ -32,9 +43,11 @@ function isNestedIn(inner: Candidate, outer: Candidate): boolean {
 }
 
 /** A cue that is part of the match, as in "no appetite", does not deny the match. */
-export function isDenied(terms: readonly Term[], { phrase, indexes }: Candidate): boolean {
+export function isDenied(terms: readonly Term[], { phrase, indexes, reach }: Candidate): boolean {
   if (phrase.stems.includes('no')) return false;
   return indexes.some((index) => {
+    // "No stool for days, and it's hard" does not deny hard stools.
+    if (reach !== 'segment' && SUBJECTS.has(terms[index].stem)) return false;
     const previous: Term | undefined = terms[index - 1];
     return (
       terms[index].isNegated ||
@@ -59,33 +72,58 @@ export function selectMatches(
     (index) => terms[index].segmentIndex,
   );
 
-  /** True when a subject that is already described would take another subject's description. */
+  /** True when a subject would take a description that belongs to another subject. */
   function isMisattached({ indexes }: Candidate): boolean {
     const subjectIndexes = indexes.filter(isSubject);
-    if (subjectIndexes.length === 0 || subjectIndexes.some((index) => !usedIndexes.has(index)))
-      return false;
+    if (subjectIndexes.length === 0) return false;
     const subjectIndex = Math.min(...subjectIndexes);
-    const { segmentIndex } = terms[subjectIndex];
-    const startsSegment = terms[subjectIndex - 1]?.segmentIndex !== segmentIndex;
+    const isInSegment = (term?: Term): boolean =>
+      term?.segmentIndex === terms[subjectIndex].segmentIndex;
+    const outsideIndexes = indexes.filter((index) => !isInSegment(terms[index]));
+    const hasOwnSubject = (index: number): boolean =>
+      subjectsBySegment.has(terms[index].segmentIndex);
+
+    // In "I'm pale, my tongue is red", the tongue starts a new statement.
+    const startsStatement =
+      !isInSegment(terms[subjectIndex - 1]) && isInSegment(terms[subjectIndex + 1]);
+    if (
+      startsStatement &&
+      outsideIndexes.some((index) => index < subjectIndex && !hasOwnSubject(index))
+    )
+      return true;
+    // In "my face and eyes are red", the face has no description of its own and shares one.
+    if (subjectIndexes.some((index) => !usedIndexes.has(index))) return false;
     return (
-      getSkippedTerms(terms, indexes).some(
-        (term) => SUBJECTS.has(term.stem) && term.segmentIndex !== segmentIndex,
-      ) ||
-      indexes.some(
-        (index) =>
-          terms[index].segmentIndex !== segmentIndex &&
-          (subjectsBySegment.has(terms[index].segmentIndex) ||
-            (startsSegment && index < subjectIndex)),
-      )
+      outsideIndexes.some(hasOwnSubject) ||
+      getSkippedTerms(terms, indexes).some((term) => SUBJECTS.has(term.stem) && !isInSegment(term))
     );
   }
 
   function isAcceptable(candidate: Candidate): boolean {
     const { indexes, reach } = candidate;
     if (indexes.some((index) => reservedIndexes.has(index))) return false;
+    if (
+      isPainQuality(candidate) &&
+      reach === 'segment' &&
+      getSkippedTerms(terms, indexes).every(({ stem }) => SUBJECTS.has(stem))
+    )
+      return true;
     const ownIndexes =
       reach === 'topic' ? indexes.filter((index) => index > Math.min(...indexes)) : indexes;
-    if (ownIndexes.every((index) => usedIndexes.has(index) || LIGHT_WORDS.has(terms[index].stem)))
+    if (
+      ownIndexes.every(
+        (index) =>
+          usedIndexes.has(index) ||
+          !isClaimed(candidate, terms[index]) ||
+          LIGHT_WORDS.has(terms[index].stem),
+      )
+    )
+      return false;
+    if (
+      reach === 'sentence' &&
+      isCircumstance(candidate) &&
+      getSkippedTerms(terms, indexes).length > MAX_CIRCUMSTANCE_GAP
+    )
       return false;
     if (reach === 'topic') return !subjectsBySegment.has(terms[ownIndexes[0]].segmentIndex);
     return reach !== 'sentence' || !isMisattached(candidate);
@@ -96,7 +134,7 @@ export function selectMatches(
     if (!isAcceptable(candidate)) continue;
     accepted.push(candidate);
     for (const index of candidate.indexes) {
-      usedIndexes.add(index);
+      if (isClaimed(candidate, terms[index])) usedIndexes.add(index);
       if (isCircumstance(candidate) && !SHAREABLE_WORDS.has(terms[index].stem))
         reservedIndexes.add(index);
     }

@@ -4,6 +4,7 @@ import { memoize } from '../memoize';
 import { stemWord } from '../text/stemWord';
 import { splitWords, tokenizeText, type CorrectWord, type Token } from '../text/tokenizeText';
 import { createWordSet } from '../text/wordSet';
+import { COMPARATIVES } from './wordClasses';
 import { resolveWordSenses } from './wordSenses';
 
 /** A content word, after synonyms have been replaced. */
@@ -20,10 +21,9 @@ export interface SynonymSet {
   variants: string[];
 }
 
-const SENTENCE_BOUNDARY = /[!?;\n]|\.(?!\d)/;
+export const SENTENCE_BOUNDARY = /[!?;\n]|\.(?!\d)/;
 const SEGMENT_BOUNDARIES = createWordSet('and or with yet plus while so because then');
-/** "Better with warmth" is one segment. */
-const COMPARATIVE_STEMS = new Set(['better', 'worse', 'varies', 'wake'].map(stemWord));
+
 export const STOP_WORDS = createWordSet(`a an the i me my myself he him his himself she her herself
   it its they them their we our you your this that these those there which who is am are was were be
   been being has have had having do does did get gets got getting gotten become becomes became of in
@@ -35,10 +35,18 @@ export const STOP_WORDS = createWordSet(`a an the i me my myself he him his hims
 const ILLNESS_FOLLOWERS = createWordSet(`since after last yesterday today again coming two three
   four five six several going not`);
 
+/** Stemming would merge these with a different sign: "sores" with "sore", "tonsillitis" with "tonsil". */
+const UNSTEMMED_WORD =
+  /^(likes|sores|stuff|overate|overeat\w*|fainting|fainted|marked|spotting|lightly|\w+itis)$/;
+
+function getStem(word: string, stem = stemWord(word)): string {
+  return UNSTEMMED_WORD.test(word) ? word : stem;
+}
+
 export const getSynonymSets = memoize(() => contentLoaders.symptomSynonyms() as SynonymSet[]);
 
 const getSynonymsByFirstStem = memoize(() => {
-  const getStems = (text: string): string[] => splitWords(text).map(stemWord);
+  const getStems = (text: string): string[] => splitWords(text).map((word) => getStem(word));
   const synonyms = getSynonymSets().flatMap(({ term, variants }) =>
     variants.map((variant) => ({ stems: getStems(variant), replacement: getStems(term) })),
   );
@@ -96,9 +104,11 @@ export function readTerms(text: string, correctWord?: CorrectWord): Term[] {
   let segmentIndex = 0;
   text.split(SENTENCE_BOUNDARY).forEach((sentence, sentenceIndex) => {
     const tokens = tokenizeText(sentence, correctWord);
+    for (const token of tokens) token.stem = getStem(token.word, token.stem);
     for (let index = 0; index < tokens.length;) {
       const { word, clauseIndex, negation } = tokens[index];
-      const isComplement = word === 'with' && COMPARATIVE_STEMS.has(terms[terms.length - 1]?.stem);
+      // "Better with warmth" is one segment.
+      const isComplement = word === 'with' && COMPARATIVES.has(terms[terms.length - 1]?.stem);
       const isConjunction = SEGMENT_BOUNDARIES.has(word) && !isComplement;
       if (isConjunction || clauseIndex !== tokens[index - 1]?.clauseIndex) segmentIndex += 1;
 

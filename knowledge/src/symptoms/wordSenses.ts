@@ -27,6 +27,7 @@ const SENSES = new Map<string, Map<string, string>>(
     stuff: { cough: 'phlegm', nose: 'snot', vomit: 'stuff' },
     blood: { period: 'period', phlegm: 'blood', stool: 'blood', urin: 'blood', loss: 'blood' },
     bleed: { period: 'period', nose: 'bleed', gum: 'bleed' },
+    amount: { period: 'period', cycl: 'period', urin: 'urin', bedwet: 'bedwet' },
     flow: { period: 'period', cycl: 'period', urin: 'flow', milk: 'flow' },
   }).map(([stem, senses]) => [stem, new Map(Object.entries(senses))]),
 );
