@@ -109,7 +109,10 @@ const SECOND_CHILD = /\band (?:the|my|our|a) baby\b|\bbaby and (?:the |my |our |
 const PREGNANCY_WORDS = /\b(preg\w+|trimester|expecting|weeks (along|gone))\b/;
 
 function matchAges(text: string, patterns: RegExp[], excludedSuffix: RegExp): number[] {
-  const matches = patterns.flatMap((pattern) => [...text.matchAll(pattern)]);
+  // matchAll copies its pattern, which costs more than a search that finds nothing.
+  const matches = patterns
+    .filter((pattern) => text.search(pattern) >= 0)
+    .flatMap((pattern) => [...text.matchAll(pattern)]);
   return matches.flatMap((match) => {
     const [phrase, amount, unit = 'years'] = match;
     const unitsPerYear = UNITS_PER_YEAR[unit.charAt(0)] ?? 1;
@@ -124,6 +127,7 @@ function matchAges(text: string, patterns: RegExp[], excludedSuffix: RegExp): nu
 }
 
 function extractNumericAges(text: string): number[] {
+  if (!/\d|ties\b/.test(text)) return [];
   const ages = [
     ...matchAges(text, EXPLICIT_AGE_PATTERNS, OTHER_SUBJECT_SUFFIX),
     ...matchAges(text, IMPLICIT_AGE_PATTERNS, OTHER_MEASURE_SUFFIX),
@@ -146,11 +150,13 @@ export function extractAges(rawText: string): StatedAge[] {
     .replace(/\b(?:a|my) (year|month|week) old\b/g, '1 $1 old')
     .replace(/\b(\d+) years?(?: and|,)? \d+ months?\b/g, '$1 years');
   const ages = extractNumericAges(text).map((years) => ({ years, isAssumed: false }));
+  if (!AGE_WORDS.some(({ pattern }) => pattern.test(text))) return ages;
 
   let childText = text.replace(NON_CHILD_PHRASES, '');
   if (PREGNANCY_WORDS.test(text)) childText = childText.replace(/\bbabys?\b/g, '');
+  const secondChildText = SECOND_CHILD.exec(childText)?.[0] ?? '';
   for (const { pattern, years, maxYears } of AGE_WORDS) {
-    const isSecondChild = pattern.test(SECOND_CHILD.exec(childText)?.[0] ?? '');
+    const isSecondChild = pattern.test(secondChildText);
     const hasStatedAge = !isSecondChild && ages.some((age) => age.years < maxYears);
     if (pattern.test(childText) && !hasStatedAge) {
       ages.push({ years, isAssumed: true });

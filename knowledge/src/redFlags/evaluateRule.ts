@@ -3,15 +3,32 @@
 //   2 of a|b|c   at least two of the concepts
 //   !a|b         neither concept
 
+export interface Condition {
+  conceptIds: string[];
+  minCount: number;
+  isNegated: boolean;
+}
+
 export function listConditionIds(condition: string): string[] {
   return condition.replace(/^(!|\d of )/, '').split('|');
 }
 
-export function evaluateRule(rule: string, isPresent: (conceptId: string) => boolean): boolean {
-  return rule.split(' + ').every((condition) => {
-    const conceptIds = listConditionIds(condition);
-    if (condition.startsWith('!')) return !conceptIds.some(isPresent);
-    const minCount = Number.parseInt(condition, 10);
-    return minCount ? conceptIds.filter(isPresent).length >= minCount : conceptIds.some(isPresent);
+export function parseRule(rule: string): Condition[] {
+  return rule.split(' + ').map((condition) => ({
+    conceptIds: listConditionIds(condition),
+    minCount: Number.parseInt(condition, 10) || 1,
+    isNegated: condition.startsWith('!'),
+  }));
+}
+
+export function evaluateRule(
+  conditions: readonly Condition[],
+  isPresent: (conceptId: string) => boolean,
+): boolean {
+  return conditions.every(({ conceptIds, minCount, isNegated }) => {
+    if (isNegated) return !conceptIds.some(isPresent);
+    return minCount > 1
+      ? conceptIds.filter(isPresent).length >= minCount
+      : conceptIds.some(isPresent);
   });
 }

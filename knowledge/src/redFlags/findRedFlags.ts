@@ -1,11 +1,11 @@
 import { contentLoaders } from '../../content';
-import { createCollection } from '../library/collection';
 import { memoize } from '../memoize';
 import { extractAges } from '../people/extractAges';
-import type { Concept, RedFlagRuleSet } from '../schemas/redFlag';
+import type { Concept } from '../schemas/redFlag';
 import { createConceptMatcher } from '../text/conceptMatcher';
 import { evaluateRule } from './evaluateRule';
 import { RED_FLAG_KINDS, type RedFlagKind } from './kinds';
+import { getRulesByConcept, ruleSets } from './ruleIndex';
 
 export interface RedFlag {
   kind: RedFlagKind;
@@ -22,30 +22,44 @@ export const AGE_BANDS = new Map([
   ['age-elderly', { min: 65, max: Infinity }],
 ]);
 
-const ruleSets = createCollection(
-  'red flag',
-  () => contentLoaders.redFlagRules() as RedFlagRuleSet[],
-);
-
 const getConceptMatcher = memoize(() =>
   createConceptMatcher(
     [contentLoaders.redFlagConcepts(), contentLoaders.cautionConcepts()].flat() as Concept[],
   ),
 );
 
+function listAgeBandIds(text: string): string[] {
+  const ages = extractAges(text);
+  return [...AGE_BANDS]
+    .filter(([, { min, max }]) => ages.some(({ years }) => years >= min && years < max))
+    .map(([id]) => id);
+}
+
 /** Returns at most one flag per kind, most pressing first and denied flags last. */
 export function findRedFlags(text: string): RedFlag[] {
-  const { isAffirmed, isMentioned } = getConceptMatcher()(text);
-  const ages = extractAges(text);
-  const isPresent = (id: string): boolean => {
-    const band = AGE_BANDS.get(id);
-    return band ? ages.some(({ years }) => years >= band.min && years < band.max) : isAffirmed(id);
-  };
+  const { candidateIds, isAffirmed, isMentioned } = getConceptMatcher()(text);
+  const ageBandIds = listAgeBandIds(text);
+  const isPresent = (id: string): boolean => ageBandIds.includes(id) || isAffirmed(id);
 
-  const flags = RED_FLAG_KINDS.flatMap((kind): RedFlag[] => {
-    const { rules, mentionConceptId } = ruleSets.getById(kind);
-    if (rules.some((rule) => evaluateRule(rule, isPresent))) return [{ kind, denied: false }];
-    return mentionConceptId && isMentioned(mentionConceptId) ? [{ kind, denied: true }] : [];
+  const affirmedKinds = new Set<RedFlagKind>();
+  for (const conceptId of [...candidateIds, ...ageBandIds]) {
+    const rules = getRulesByConcept().get(conceptId);
+    if (!rules || !isPresent(conceptId)) continue;
+    for (const { kind, getConditions } of rules) {
+      if (!affirmedKinds.has(kind) && evaluateRule(getConditions(), isPresent))
+        affirmedKinds.add(kind);
+    }
+  }
+
+  const deniedKinds = RED_FLAG_KINDS.filter((kind) => {
+    const { mentionConceptId } = ruleSets.getById(kind);
+    return mentionConceptId && !affirmedKinds.has(kind) && isMentioned(mentionConceptId);
   });
-  return [...flags.filter((flag) => !flag.denied), ...flags.filter((flag) => flag.denied)];
+  return [
+    ...RED_FLAG_KINDS.filter((kind) => affirmedKinds.has(kind)).map((kind) => ({
+      kind,
+      denied: false,
+    })),
+    ...deniedKinds.map((kind) => ({ kind, denied: true })),
+  ];
 }

@@ -1,12 +1,21 @@
-import { groupBy, removeDuplicates } from '../arrays';
-import { memoize } from '../memoize';
+import { groupBy } from '../arrays';
 import type { Concept } from '../schemas/redFlag';
-import { listPhraseWords, parsePhrase, type Term } from './parsePhrase';
-import { matchPhrase, type Span } from './matchPhrase';
+import { listPhraseWords, type Term } from './parsePhrase';
+import { matchPhrase, NO_SPANS, type Span } from './matchPhrase';
+import {
+  canMatch,
+  createIndexedPhrase,
+  createPhraseIndex,
+  getSequences,
+  isNumberToken,
+} from './phraseIndex';
+import { stemWord } from './stemWord';
 import { tokenizeText, type Token } from './tokenizeText';
 import { createTypoCorrector } from './typoCorrector';
 
 export interface ConceptMatches {
+  /** The concepts whose words may occur in the text. No other concept can be mentioned. */
+  candidateIds: string[];
   /** True when the text has the concept and does not deny it. */
   isAffirmed: (conceptId: string) => boolean;
   /** True when the text has the concept, denied or not. */
@@ -25,25 +34,22 @@ function isDenied(span: Span, tokens: readonly Token[]): boolean {
 export function createConceptMatcher(
   concepts: readonly Concept[],
 ): (text: string) => ConceptMatches {
-  const vocabulary = removeDuplicates(
+  const correctWord = createTypoCorrector(
     listPhraseWords(
-      concepts.flatMap(({ phrases, except = [] }) => [...phrases, ...except]).join(' '),
+      concepts.map(({ phrases, except = [] }) => phrases.concat(except).join(' ')).join(' '),
     ),
   );
-  const correctWord = createTypoCorrector(vocabulary);
-  const conceptLoaders = new Map(
-    concepts.map(({ id, phrases, except = [], overriddenBy }) => [
+  const findCandidatePhrases = createPhraseIndex(concepts);
+  const conceptsById = new Map(
+    concepts.map(({ id, except = [], overriddenBy }) => [
       id,
-      memoize(() => ({
-        phrases: phrases.map(parsePhrase),
-        exceptions: except.map(parsePhrase),
-        overriddenBy,
-      })),
+      { exceptions: except.map((source) => createIndexedPhrase(id, source)), overriddenBy },
     ]),
   );
 
   return (text) => {
     const tokens = tokenizeText(text, correctWord);
+    const { phrasesByConcept, termFilter } = findCandidatePhrases(tokens);
     const tokenSpans = tokens.map((token, index) => ({
       token,
       start: index,
@@ -51,8 +57,7 @@ export function createConceptMatcher(
       indexes: [index],
     }));
     const spansByStem = groupBy(tokenSpans, ({ token }) => token.stem);
-    const spansByWord = groupBy(tokenSpans, ({ token }) => token.word);
-    const numberSpans = tokenSpans.filter(({ token }) => /^\d/.test(token.word));
+    const numberSpans = tokenSpans.filter(({ token }) => isNumberToken(token));
     const spansByConcept = new Map<string, Span[]>();
 
     function matchTerm(term: Term): readonly Span[] {
@@ -62,34 +67,48 @@ export function createConceptMatcher(
         );
       }
       if (term.type === 'concept') return matchConcept(term.value);
-      return (term.type === 'stem' ? spansByStem : spansByWord).get(term.value) ?? [];
+      if (term.type === 'stem') return spansByStem.get(term.value) ?? NO_SPANS;
+      const stemSpans = spansByStem.get(stemWord(term.value));
+      return stemSpans?.filter(({ token }) => token.word === term.value) ?? NO_SPANS;
     }
 
-    function matchConcept(conceptId: string): Span[] {
+    function matchConcept(conceptId: string): readonly Span[] {
+      const phrases = phrasesByConcept.get(conceptId);
+      if (!phrases) return NO_SPANS;
       const cachedSpans = spansByConcept.get(conceptId);
       if (cachedSpans) return cachedSpans;
-      const concept = conceptLoaders.get(conceptId)?.();
-      if (!concept) throw new Error(`Unknown concept id "${conceptId}"`);
-      let spans = concept.phrases.flatMap((phrase) => matchPhrase(phrase, tokens, matchTerm));
-      if (spans.length > 0) {
-        // An exception removes the words of its first part; its other parts are only context.
-        const excludedIndexes = new Set(
-          concept.exceptions
-            .flatMap((phrase) => matchPhrase(phrase, tokens, matchTerm))
-            .flatMap((span) => span.headIndexes ?? span.indexes),
-        );
-        spans = spans.filter((span) => !span.indexes.some((index) => excludedIndexes.has(index)));
+      const spans: Span[] = [];
+      for (const phrase of phrases) {
+        for (const span of matchPhrase(getSequences(phrase), tokens, matchTerm)) spans.push(span);
       }
-      spansByConcept.set(conceptId, spans);
-      return spans;
+      const remainingSpans = spans.length > 0 ? removeExceptions(conceptId, spans) : spans;
+      spansByConcept.set(conceptId, remainingSpans);
+      return remainingSpans;
+    }
+
+    /** An exception removes the words of its first part; its other parts are only context. */
+    function removeExceptions(conceptId: string, spans: readonly Span[]): Span[] {
+      const excludedIndexes = new Set<number>();
+      for (const exception of conceptsById.get(conceptId)?.exceptions ?? []) {
+        if (!canMatch(exception, termFilter)) continue;
+        const exceptionSpans = matchPhrase(getSequences(exception), tokens, matchTerm);
+        for (const { indexes, headIndexes = indexes } of exceptionSpans) {
+          headIndexes.forEach((index) => excludedIndexes.add(index));
+        }
+      }
+      return spans.filter((span) => !span.indexes.some((index) => excludedIndexes.has(index)));
     }
 
     function isAffirmed(conceptId: string): boolean {
       if (matchConcept(conceptId).every((span) => isDenied(span, tokens))) return false;
-      const overriddenBy = conceptLoaders.get(conceptId)?.().overriddenBy;
+      const overriddenBy = conceptsById.get(conceptId)?.overriddenBy;
       return !overriddenBy || !isAffirmed(overriddenBy);
     }
 
-    return { isAffirmed, isMentioned: (conceptId) => matchConcept(conceptId).length > 0 };
+    return {
+      candidateIds: [...phrasesByConcept.keys()],
+      isAffirmed,
+      isMentioned: (conceptId) => matchConcept(conceptId).length > 0,
+    };
   };
 }

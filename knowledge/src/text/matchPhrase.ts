@@ -14,6 +14,8 @@ export interface Span {
 
 type MatchTerm = (term: Term) => readonly Span[];
 
+export const NO_SPANS: readonly Span[] = [];
+
 const MAX_PROXIMITY_WORD_COUNT = 4;
 /** These do not count towards the length of a gap, up to MAX_FILLER_WORD_COUNT of them. */
 const FILLER_WORDS = createWordSet(`a an the my his her their of in on at is are was has have been
@@ -41,6 +43,7 @@ function isFollowedBy(left: Span, right: Span, maxGap: number, tokens: readonly 
   const gap = right.start - left.end - 1;
   const maxTotalGap = maxGap === 0 ? 0 : maxGap + MAX_FILLER_WORD_COUNT;
   if (gap < 0 || gap > maxTotalGap || !isSameClause(tokens, left.end, right.start)) return false;
+  if (gap <= maxGap) return true;
   const gapTokens = tokens.slice(left.end + 1, right.start);
   return gapTokens.filter(({ word }) => !FILLER_WORDS.has(word)).length <= maxGap;
 }
@@ -105,6 +108,25 @@ function matchSequence(sequence: Sequence, tokens: readonly Token[], matchTerm: 
   );
 }
 
+function joinNearbySpans(
+  spans: readonly Span[],
+  partSpans: readonly Span[],
+  mustPrecede: boolean,
+  tokens: readonly Token[],
+): Span[] {
+  const joinedSpans: Span[] = [];
+  for (const span of spans) {
+    for (const partSpan of partSpans) {
+      if (mustPrecede && partSpan.start >= span.start) continue;
+      if (!isNearby(span, partSpan, tokens)) continue;
+      const joinedSpan = mergeSpans(span, partSpan);
+      joinedSpan.headIndexes = span.headIndexes ?? span.indexes;
+      joinedSpans.push(joinedSpan);
+    }
+  }
+  return joinedSpans;
+}
+
 /** Returns every match of a parsed phrase. No match crosses a clause boundary. */
 export function matchPhrase(
   sequences: readonly Sequence[],
@@ -114,17 +136,7 @@ export function matchPhrase(
   let spans: Span[] | undefined;
   for (const sequence of sequences) {
     const partSpans = matchSequence(sequence, tokens, matchTerm);
-    if (partSpans.length === 0) return [];
-    spans =
-      spans?.flatMap((span) =>
-        partSpans
-          .filter((partSpan) => !sequence.mustPrecede || partSpan.start < span.start)
-          .filter((partSpan) => isNearby(span, partSpan, tokens))
-          .map((partSpan) => ({
-            ...mergeSpans(span, partSpan),
-            headIndexes: span.headIndexes ?? span.indexes,
-          })),
-      ) ?? partSpans.map(({ start, end, indexes }) => ({ start, end, indexes }));
+    spans = spans ? joinNearbySpans(spans, partSpans, sequence.mustPrecede, tokens) : partSpans;
     if (spans.length === 0) break;
   }
   return spans ?? [];

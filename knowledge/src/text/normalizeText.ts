@@ -28,7 +28,7 @@ const BRITISH_SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/rrh?o?ea\b/g, 'rrhoea'],
   [/\bhem(?=orr|oph|ato|ogl)/g, 'haem'],
   [/(\ban|leuk|glyc|septic|isch)emi/g, '$1aemi'],
-  [/\b(?=edema|esophag|estrogen)/g, 'o'],
+  [/\b(edema|esophag|estrogen)/g, 'o$1'],
   [/\bpediatr/g, 'paediatr'],
   [/\bgynec/g, 'gynaec'],
   [/\bgray/g, 'grey'],
@@ -36,14 +36,18 @@ const BRITISH_SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\bfec(es|al)\b/g, 'faec$1'],
   [/\bmom(s?|my)\b/g, 'mum$1'],
   [/\bcamomile/g, 'chamomile'],
-  [/([a-z]{3}[^aeiou\W])iz(e[sdr]?|ing|ation)\b/g, '$1is$2'],
+  [/iz(?<=[a-z]{3}[^aeiou\W]iz)(e[sdr]?|ing|ation)\b/g, 'is$1'],
 ];
 
 const NEGATIVE_CONTRACTION =
   /\b(do|does|did|is|are|was|were|has|have|had|could|would|should|must|need)nt\b/g;
+const EXPANDABLE_WORD = new RegExp(`\\b(?:${Object.keys(EXPANSIONS).join('|')})\\b`, 'g');
+/** Printable ASCII without the backtick, which needs no folding beyond its case. */
+const PLAIN_TEXT = /^[\n -_a-~]*$/;
 
 /** Folds case, accents, full-width forms and typographic punctuation. Rewrites no word. */
 export function foldText(text: string): string {
+  if (PLAIN_TEXT.test(text)) return text.toLowerCase();
   return text
     .replace(/[‘’‛ʼ´`′]/g, "'")
     .replace(/º/g, '°')
@@ -57,19 +61,21 @@ export function foldText(text: string): string {
     .replace(/、/g, ',');
 }
 
-function expandContractions(text: string): string {
+function removeApostrophes(text: string): string {
+  if (!text.includes("'")) return text;
   return text
     .replace(/\b(he|she|it|that|there|what|who)'s\b/g, '$1 is')
     .replace(/\b'(s|d)\b/g, '')
     .replace(/\b'll\b/g, ' will')
     .replace(/\b're\b/g, ' are')
     .replace(/\b've\b/g, ' have')
-    .replace(/'/g, '')
+    .replace(/'/g, '');
+}
+
+function expandContractions(text: string): string {
+  return removeApostrophes(text)
     .replace(NEGATIVE_CONTRACTION, '$1 not')
-    .replace(/[a-z]+/g, (word) => {
-      const expansion = EXPANSIONS[word];
-      return typeof expansion === 'string' ? expansion : word;
-    })
+    .replace(EXPANDABLE_WORD, (word) => EXPANSIONS[word] ?? word)
     .replace(/\bcan\s+not\b/g, 'cannot');
 }
 
@@ -82,6 +88,6 @@ export function normalizeText(text: string): string {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     expandContractions(foldText(text)),
   )
-    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
+    .replace(/\s{2,}|[^\S ]/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
     .trim();
 }

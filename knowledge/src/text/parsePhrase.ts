@@ -32,19 +32,10 @@ export interface Sequence {
 const MAX_GAP_WORD_COUNT = 3;
 const MARKERS = ['~', '^', '$', '<'];
 
-const stemCache = new Map<string, string>();
-
-/** Phrases repeat their words, so each word is stemmed once. */
-function getCachedStem(word: string): string {
-  const stem = stemCache.get(word) ?? stemWord(word);
-  stemCache.set(word, stem);
-  return stem;
-}
-
 function parseTerm(source: string): Term {
   if (source.startsWith('@')) return { type: 'concept', value: source.slice(1) };
   if (source.startsWith('=')) return { type: 'word', value: source.slice(1) };
-  if (!source.startsWith('#')) return { type: 'stem', value: getCachedStem(source) };
+  if (!source.startsWith('#')) return { type: 'stem', value: stemWord(source) };
   const [min = 0, max = min] = source.slice(1).split('-').map(Number);
   return { type: 'number', min, max };
 }
@@ -76,4 +67,22 @@ export function parsePhrase(phrase: string): Sequence[] {
 /** Returns the literal words of `phrase`, without its concept references. */
 export function listPhraseWords(phrase: string): string[] {
   return phrase.replace(/@[a-z-]+/g, '').match(/[a-z]+/g) ?? [];
+}
+
+/** Returns the first term of each option of `slot`, without its "=" prefix. */
+function listFirstTerms(slot: string): string[] {
+  return slot.replace(/=|_[^|]+/g, '').split('|');
+}
+
+/** Returns the terms that a match of `phrase` can start with. */
+export function listOpeningTerms(phrase: string): string[] {
+  return listFirstTerms(/[^ ^]+/.exec(phrase)?.[0] ?? '');
+}
+
+/** Returns one list of terms per required slot. A matching text has a term from every list. */
+export function listRequiredTerms(phrase: string): string[][] {
+  return phrase
+    .split(' ')
+    .filter((source) => source !== '&' && !MARKERS.includes(source) && !source.endsWith('?'))
+    .map(listFirstTerms);
 }

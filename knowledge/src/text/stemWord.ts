@@ -1,4 +1,5 @@
 import { stem } from 'porter2';
+import { memoizeByWord } from './memoizeByWord';
 import { createWordSet } from './wordSet';
 
 const IRREGULAR_FORMS = new Map([
@@ -27,6 +28,6 @@ const UNSTEMMED_WORDS = createWordSet(
 );
 
 /** Returns a comparison key for a normalised word. Stems are not for display. */
-export function stemWord(word: string): string {
-  return UNSTEMMED_WORDS.has(word) ? word : stem(IRREGULAR_FORMS.get(word) ?? word);
-}
+export const stemWord = memoizeByWord((word) =>
+  UNSTEMMED_WORDS.has(word) ? word : stem(IRREGULAR_FORMS.get(word) ?? word),
+);

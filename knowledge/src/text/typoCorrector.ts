@@ -1,6 +1,7 @@
 import { contentLoaders } from '../../content';
-import { groupBy, removeDuplicates } from '../arrays';
+import { groupBy } from '../arrays';
 import { memoize } from '../memoize';
+import { memoizeByWord } from './memoizeByWord';
 import { stemWord } from './stemWord';
 import type { CorrectWord } from './tokenizeText';
 import { createWordSet } from './wordSet';
@@ -73,16 +74,17 @@ function getEditCost(typed: string, target: string): number {
  * words; earlier ones win ties) and returns any other word unchanged. The first letter must match.
  */
 export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord {
+  const knownWords = new Set(vocabulary);
   // Each initial letter is stemmed on first use, which keeps the first call short.
   const entryLoaders = new Map(
-    [...groupBy(removeDuplicates(vocabulary), (word) => word[0])].map(([initial, words]) => [
+    [...groupBy([...knownWords], (word) => word[0])].map(([initial, words]) => [
       initial,
       memoize(() => words.map((word) => ({ word, stem: stemWord(word) }))),
     ]),
   );
 
-  return (word) => {
-    if (word.length < MIN_WORD_LENGTH || !/^[a-z]+$/.test(word)) return word;
+  const findClosestWord = memoizeByWord((word) => {
+    if (!/^[a-z]+$/.test(word)) return word;
     const stem = stemWord(word);
     const entries = entryLoaders.get(word[0])?.() ?? [];
     const isKnownStem = (value: string): boolean => entries.some((entry) => entry.stem === value);
@@ -96,5 +98,7 @@ export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord 
       if (cost < best.cost) best = { word: entry.word, cost };
     }
     return best.word;
-  };
+  });
+  return (word) =>
+    word.length < MIN_WORD_LENGTH || knownWords.has(word) ? word : findClosestWord(word);
 }

@@ -1,0 +1,105 @@
+import { groupBy } from '../arrays';
+import { memoize } from '../memoize';
+import type { Concept } from '../schemas/redFlag';
+import { listOpeningTerms, listRequiredTerms, parsePhrase, type Sequence } from './parsePhrase';
+import { createTermFilter, getTermKey, hashKey, NUMBER_KEY, type TermFilter } from './termFilter';
+import type { Token } from './tokenizeText';
+
+/** `slotHashes` and `sequences` are computed on first use, as most phrases are never reached. */
+export interface IndexedPhrase {
+  conceptId: string;
+  source: string;
+  /** True when a slot after the first refers to a concept. */
+  hasInnerReference: boolean;
+  slotHashes: number[][] | undefined;
+  sequences: Sequence[] | undefined;
+}
+
+export interface PhraseCandidates {
+  /** The phrases whose every required slot may occur in the text. No other phrase can match. */
+  phrasesByConcept: ReadonlyMap<string, readonly IndexedPhrase[]>;
+  termFilter: TermFilter;
+}
+
+export function isNumberToken({ word }: Token): boolean {
+  return word.charAt(0) <= '9';
+}
+
+export function createIndexedPhrase(conceptId: string, source: string): IndexedPhrase {
+  const hasInnerReference = / .*@/.test(source);
+  return { conceptId, source, hasInnerReference, slotHashes: undefined, sequences: undefined };
+}
+
+export function getSequences(phrase: IndexedPhrase): Sequence[] {
+  phrase.sequences ??= parsePhrase(phrase.source);
+  return phrase.sequences;
+}
+
+export function canMatch(phrase: IndexedPhrase, termFilter: TermFilter): boolean {
+  phrase.slotHashes ??= listRequiredTerms(phrase.source).map((terms) =>
+    terms.map((term) => hashKey(getTermKey(term))),
+  );
+  return termFilter.hasEverySlot(phrase.slotHashes);
+}
+
+/** Returns a lookup of the phrases that a term key can open. */
+function indexOpeningTerms(
+  concepts: readonly Concept[],
+): (key: string) => readonly { phrase: IndexedPhrase }[] | undefined {
+  const entries: { term: string; phrase: IndexedPhrase }[] = [];
+  for (const { id, phrases } of concepts) {
+    for (const source of phrases) {
+      const phrase = createIndexedPhrase(id, source);
+      listOpeningTerms(source).forEach((term) => entries.push({ term, phrase }));
+    }
+  }
+  // A stem keeps the initial of its word, so each initial is stemmed only when a text needs it.
+  const loadersByInitial = new Map(
+    [...groupBy(entries, ({ term }) => term[0])].map(([initial, group]) => [
+      initial,
+      memoize(() => groupBy(group, ({ term }) => getTermKey(term))),
+    ]),
+  );
+  return (key) => loadersByInitial.get(key[0])?.().get(key);
+}
+
+/** Creates a function that selects the few phrases of `concepts` worth matching against a text. */
+export function createPhraseIndex(
+  concepts: readonly Concept[],
+): (tokens: readonly Token[]) => PhraseCandidates {
+  const findEntries = indexOpeningTerms(concepts);
+
+  return (tokens) => {
+    const termFilter = createTermFilter();
+    const phrasesByConcept = new Map<string, IndexedPhrase[]>();
+    let pendingPhrases: IndexedPhrase[] = [];
+    let newKeys = [
+      ...new Set(tokens.map((token) => (isNumberToken(token) ? NUMBER_KEY : token.stem))),
+    ];
+
+    // A candidate concept is itself a key, which can complete the phrases that refer to it.
+    while (newKeys.length > 0) {
+      const phrases = pendingPhrases;
+      for (const key of newKeys) {
+        termFilter.add(key);
+        findEntries(key)?.forEach(({ phrase }) => phrases.push(phrase));
+      }
+      newKeys = [];
+      pendingPhrases = [];
+      for (const phrase of phrases) {
+        if (!canMatch(phrase, termFilter)) {
+          if (phrase.hasInnerReference) pendingPhrases.push(phrase);
+          continue;
+        }
+        const conceptPhrases = phrasesByConcept.get(phrase.conceptId);
+        if (!conceptPhrases) {
+          phrasesByConcept.set(phrase.conceptId, [phrase]);
+          newKeys.push(`@${phrase.conceptId}`);
+        } else if (!conceptPhrases.includes(phrase)) {
+          conceptPhrases.push(phrase);
+        }
+      }
+    }
+    return { phrasesByConcept, termFilter };
+  };
+}
