@@ -1,12 +1,59 @@
-import type { AiReply, AiRequest } from '@fragrant-path/knowledge/api/contract';
+import type { AiRequest, HistoryMessage } from '@fragrant-path/knowledge/api/contract';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import type { ChatDraft } from '../model/rewordDraft';
+import { answerUnknown } from './answers/general';
+import { composeReply, getAnswerText, type Answer } from './composeReply';
+import { resolveFollowUp, type Turn } from './reading/followUp';
+import { readPerson, type Person } from './reading/person';
+import { readQuestion } from './reading/question';
+import { splitQuestion } from './reading/splitQuestion';
+import { routeQuestion } from './routeQuestion';
 
-export function answerQuestion(request: AiRequest): AiReply & { rewordableText?: string } {
-  void request;
-  return {
-    text: 'I can’t answer that one.',
-    sourceType: 'kb',
-    citations: [],
-    acupointCodes: [],
-    isModelWritten: false,
-  };
+const BARE_AGE =
+  /^(?:(?:just|only|nearly|almost|about|turned) )*(\d{1,2}(?:\.5)?|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)(?: and a half)?(?: (years?|yrs?|months?|weeks?))?(?: old)?[.!]?$/i;
+
+/** Spells out a reply such as "3" to the question "How old…?", so that it reads as an age. */
+function expandBareAges(conversation: readonly HistoryMessage[]): HistoryMessage[] {
+  return conversation.map((message, index) => {
+    const match =
+      conversation[index - 1]?.text.includes('How old') && BARE_AGE.exec(message.text.trim());
+    if (!match) return message;
+    const qualifier = /nearly|almost/i.test(message.text) ? 'nearly ' : '';
+    return { ...message, text: `My child is ${qualifier}${match[1]} ${match[2] ?? 'years'} old` };
+  });
+}
+
+/** Returns a lazy reader of the last turn in `messages`, or undefined if there is none. */
+function createTurnReader(
+  messages: readonly HistoryMessage[],
+  person: Person,
+): (() => Turn) | undefined {
+  const userIndex = messages.map(({ role }) => role).lastIndexOf('user');
+  if (userIndex < 0) return undefined;
+  return memoize(() => ({
+    question: resolveFollowUp(
+      readQuestion(messages[userIndex].text, person),
+      createTurnReader(messages.slice(0, userIndex), person),
+    ),
+    answerText: messages[userIndex + 1]?.text ?? '',
+  }));
+}
+
+/** Answers an Open Chat question from the library and the bibliography, by rules alone. */
+export function answerQuestion({ prompt, messages }: AiRequest): ChatDraft {
+  const conversation = expandBareAges([...messages, { role: 'user', text: prompt }]);
+  const userTexts = conversation.filter(({ role }) => role === 'user').map(({ text }) => text);
+  const person = readPerson(userTexts);
+
+  const answers: Answer[] = [];
+  const fallbacks: Answer[] = [];
+  let getPreviousTurn = createTurnReader(conversation.slice(0, -1), person);
+  for (const part of splitQuestion(userTexts[userTexts.length - 1])) {
+    const question = resolveFollowUp(readQuestion(part, person), getPreviousTurn);
+    const answer = routeQuestion(question);
+    if (answer) answers.push(answer);
+    else fallbacks.push(answerUnknown(question));
+    getPreviousTurn = () => ({ question, answerText: answer ? getAnswerText(answer) : '' });
+  }
+  return composeReply(answers.length > 0 ? answers : fallbacks.slice(0, 1));
 }

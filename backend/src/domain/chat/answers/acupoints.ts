@@ -1,0 +1,283 @@
+import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
+import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
+import { patterns } from '@fragrant-path/knowledge/library/conditions';
+import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
+import { findExclusionReason, isSuitable } from '@fragrant-path/knowledge/recipes/screening';
+import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
+import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
+import { CHANNELS } from '@fragrant-path/knowledge/taxonomy';
+import { citeRecords, citeRefs } from '../citations';
+import { markOptional, mergeAnswers, type Answer, type ParagraphInput } from '../composeReply';
+import { ACUPRESSURE_ADVICE } from '../content';
+import { askForAge, describeCircumstances, hasCaution } from '../reading/person';
+import { isYesNoQuestion, type Question } from '../reading/question';
+import {
+  formatAcupoints,
+  formatMeridian,
+  getCopula,
+  joinSentences,
+  uncapitalize,
+} from '../wording';
+import { warnOfOils } from './oilSafety';
+import { getAcupressureProfile, listDoctorAdvice, listSharedAcupoints } from './remedy';
+
+const MAX_ACUPOINT_COUNT = 3;
+const MAX_CHANNEL_ACUPOINT_COUNT = 10;
+const PRESSING_ADVICE =
+  'Press each with a fingertip in small circles for a minute or two, once or twice a day. Aim for a dull ache, never sharp pain.';
+const INFANT_ANSWER: Answer = {
+  paragraphs: [
+    `No points are suggested for a child under ${MIN_AGE_YEARS}, and no oils either. Gentle stroking and cuddling are fine. If the baby seems unwell, ask a doctor or health visitor.`,
+  ],
+};
+
+function describePressureCautions({ person }: Question): string {
+  return joinSentences(
+    hasCaution(person, 'pregnancy') &&
+      'In pregnancy, ask your midwife first and keep the pressure light.',
+    hasCaution(person, 'anticoagulants') &&
+      'On blood thinners, press only lightly, as you may bruise.',
+    (person.ageGroup === 'child' || person.ageGroup === 'toddler') &&
+      `A child needs a much lighter touch, and none under ${MIN_AGE_YEARS}.`,
+  );
+}
+
+function describeUses({ uses }: Acupoint): string {
+  return `It is traditionally used for ${uses.map(uncapitalize).join('; ')}.`;
+}
+
+function describeInFull(acupoint: Acupoint, { has }: Question): ParagraphInput[] {
+  const name = `${formatAcupointName(acupoint)} (${acupoint.englishName})`;
+  const finding = `To find it, ${uncapitalize(joinSentences(...acupoint.findingSteps))}`;
+  const cautions = joinSentences(...acupoint.cautions);
+  const allCautions = joinSentences(
+    acupoint.avoid.includes('pregnancy') &&
+      !cautions.includes('regnan') &&
+      'Do not press it in pregnancy.',
+    cautions,
+  );
+  if (has('location'))
+    return [
+      `${name}: ${uncapitalize(acupoint.location)}`,
+      finding,
+      markOptional(acupoint.howToPress),
+      markOptional(describeUses(acupoint)),
+      allCautions,
+    ];
+  if (has('pressing') || has('frequency') || has('usage'))
+    return [
+      acupoint.howToPress,
+      'Once or twice a day is plenty. Aim for a dull ache, never sharp pain.',
+      `${name}: ${uncapitalize(acupoint.location)}`,
+      allCautions,
+    ];
+  return [
+    `${name}: ${uncapitalize(acupoint.location)}`,
+    describeUses(acupoint),
+    markOptional(finding),
+    markOptional(acupoint.howToPress),
+    allCautions,
+  ];
+}
+
+function explainCun(points: readonly Acupoint[]): ParagraphInput {
+  return markOptional(
+    points.some(({ location }) => location.includes(' cun')) &&
+      'A cun is the width of the person’s own thumb.',
+  );
+}
+
+function describeBriefly(acupoint: Acupoint, detail?: string | false): ParagraphInput {
+  return markOptional(
+    joinSentences(
+      `${formatAcupointName(acupoint)}: ${uncapitalize(acupoint.location)}`,
+      detail,
+      ...acupoint.cautions,
+    ),
+  );
+}
+
+function listDongPoints(condition: Condition): Acupoint[] {
+  const isUsedForCondition = ({ patternIds, uses }: Acupoint): boolean =>
+    condition.patterns.some(({ id }) => patternIds.includes(id)) ||
+    uses.some((use) => use.toLowerCase().includes(condition.name.toLowerCase()));
+  return acupoints.getAll().filter((point) => point.school === 'dong' && isUsedForCondition(point));
+}
+
+function suggestForComplaint(
+  question: Question,
+  excluded: readonly Acupoint[] = [],
+): Answer | undefined {
+  const complaint = question.getComplaint();
+  if (!complaint) return undefined;
+  const { condition, signIds } = complaint;
+  const profile = getAcupressureProfile(question, condition);
+  const bestPoints =
+    signIds.length > 0 ? listSharedAcupoints(complaint.patterns.slice(0, 1), profile) : [];
+  const dongPoints = question.has('dong-school')
+    ? listDongPoints(condition).filter((point) => isSuitable(point, profile))
+    : [];
+  const points = (
+    dongPoints.length > 0
+      ? dongPoints
+      : [...new Set([...bestPoints, ...listSharedAcupoints(complaint.patterns, profile)])]
+  )
+    .filter((point) => !excluded.includes(point))
+    .slice(0, MAX_ACUPOINT_COUNT);
+  if (points.length === 0) return undefined;
+  const [doctorAdvice, medicineNote] = listDoctorAdvice(condition, question.person);
+  return {
+    paragraphs: [
+      joinSentences(
+        `For ${uncapitalize(condition.name)}, try ${formatAcupoints(points)}.`,
+        PRESSING_ADVICE,
+        describePressureCautions({ ...question, person: { ...question.person, profile } }),
+      ),
+      ...points.map((point) => describeBriefly(point)),
+      explainCun(points),
+      doctorAdvice,
+      medicineNote && 'Keep taking any prescribed medicine.',
+    ],
+    citations: [...citeRecords('acupoint', points), ...citeRecords('condition', [condition])],
+  };
+}
+
+export function answerNamedAcupoints(question: Question): Answer | undefined {
+  const { acupoints: named, oils, person, has } = question;
+  if (named.length === 0) return undefined;
+  const profile = getAcupressureProfile(question, question.getComplaint()?.condition);
+  if (profile.ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;
+  const otherPoints = has('substitute') && suggestForComplaint(question, named);
+  if (otherPoints) return otherPoints;
+
+  const suitable = named.filter((point) => isSuitable(point, profile));
+  const unsuitable = named.filter((point) => !suitable.includes(point));
+  const reason = findExclusionReason(
+    { avoid: [...new Set(unsuitable.flatMap(({ avoid }) => avoid))] },
+    profile,
+  );
+  const isYesNo = isYesNoQuestion(question);
+  const circumstances = describeCircumstances(person);
+  const verdict = joinSentences(
+    reason && suitable.length === 0 && isYesNo && 'No.',
+    reason && `${formatAcupoints(unsuitable)} ${getCopula(unsuitable)} ${uncapitalize(reason)}`,
+    reason &&
+      profile.cautions.includes('pregnancy') &&
+      'Tradition holds that firm pressure there may encourage labour, so avoid it at every stage. If you have pressed it already, simply stop, and tell your midwife if you are worried.',
+    !reason &&
+      isYesNo &&
+      circumstances &&
+      `${formatAcupoints(suitable)} ${getCopula(suitable)} not ruled out ${circumstances}.`,
+  );
+  const descriptions =
+    suitable.length === 1
+      ? describeInFull(suitable[0], question)
+      : suitable.map((point) =>
+          describeBriefly(
+            point,
+            has('pressing') || has('frequency')
+              ? point.howToPress
+              : !has('location') && describeUses(point),
+          ),
+        );
+  return mergeAnswers(
+    {
+      paragraphs: [
+        verdict,
+        has('oil-word') &&
+          suitable.length > 0 &&
+          'Points are pressed with dry fingers, since oil makes them slide. Massage a diluted blend in separately, chosen for the complaint.',
+        ...unsuitable.map(({ code, location }) =>
+          markOptional(`So that you can avoid it, ${code} is ${uncapitalize(location)}`),
+        ),
+        ...descriptions,
+        explainCun(named),
+        suitable.length > 0 && describePressureCautions(question),
+        warnOfOils(oils, person),
+      ],
+      citations: citeRecords('acupoint', named),
+    },
+    suitable.length === 0 && suggestForComplaint(question),
+  );
+}
+
+function describeChannel(question: Question): Answer | undefined {
+  const text = question.text.toLowerCase();
+  const channel = question.has('meridian')
+    ? CHANNELS.find((id) => text.includes(` ${id.replace('-', ' ')}`))
+    : undefined;
+  if (!channel) return undefined;
+  const profile = getAcupressureProfile(question);
+  const points = acupoints
+    .getAll()
+    .filter((point) => point.channel === channel && isSuitable(point, profile))
+    .slice(0, MAX_CHANNEL_ACUPOINT_COUNT);
+  return {
+    paragraphs: [
+      `Points on the ${formatMeridian(channel)} channel in this guide include ${formatAcupoints(points)}. Ask about any of them for its location, uses and cautions.`,
+      describePressureCautions(question),
+    ],
+    citations: citeRecords('acupoint', points),
+  };
+}
+
+/** For "points for Liver qi stagnation": the points that the patterns of that name share. */
+function suggestForTerm(question: Question): Answer | undefined {
+  for (const term of question.getTerms()) {
+    const named = patterns
+      .getAll()
+      .filter(({ name }) => name.toLowerCase().includes(term.name.toLowerCase()));
+    const points = listSharedAcupoints(named, getAcupressureProfile(question)).slice(
+      0,
+      MAX_ACUPOINT_COUNT,
+    );
+    if (points.length === 0) continue;
+    return {
+      paragraphs: [
+        joinSentences(
+          `For ${term.name}, the points used most in this guide are ${formatAcupoints(points)}.`,
+          PRESSING_ADVICE,
+          describePressureCautions(question),
+        ),
+        ...points.map((point) => describeBriefly(point)),
+      ],
+      citations: [...citeRecords('term', [term]), ...citeRecords('acupoint', points)],
+    };
+  }
+  return undefined;
+}
+
+function describeAcupressure(question: Question): Answer | undefined {
+  const { person, has } = question;
+  if (hasCaution(person, 'pregnancy'))
+    return {
+      paragraphs: ACUPRESSURE_ADVICE.pregnancy,
+      citations: citeRefs('article:acupressure-in-pregnancy'),
+    };
+  const asksSafety = has('safety') || has('permission');
+  if (!asksSafety && !has('pressing') && !has('usage') && !has('frequency') && !has('location'))
+    return undefined;
+  const { technique, safety } = ACUPRESSURE_ADVICE;
+  return {
+    paragraphs: [
+      describePressureCautions(question),
+      ...(asksSafety ? safety : [...technique, ...safety.slice(1).map(markOptional)]),
+      askForAge(person),
+    ],
+    citations: citeRefs('article:how-to-press-a-point'),
+  };
+}
+
+/** Answers a question about points that names none. */
+export function answerAcupointChoice(question: Question): Answer | undefined {
+  const { has } = question;
+  if (!has('acupoints') && !has('pressing')) return undefined;
+  if (has('oil-word') && question.getComplaint()) return undefined;
+  if (getAcupressureProfile(question).ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;
+  return (
+    describeChannel(question) ??
+    suggestForComplaint(question) ??
+    suggestForTerm(question) ??
+    describeAcupressure(question)
+  );
+}

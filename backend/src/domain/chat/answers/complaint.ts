@@ -1,0 +1,289 @@
+import { capitalize, formatCount, formatList } from '@fragrant-path/knowledge/formatting';
+import { singleOils } from '@fragrant-path/knowledge/library/oils';
+import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
+import { getMaxDilutionPct, MAX_DILUTION_PCT } from '@fragrant-path/knowledge/recipes/limits';
+import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
+import { citeRecords } from '../citations';
+import { markOptional, mergeAnswers, type Answer } from '../composeReply';
+import { GROUP_ADVICE } from '../content';
+import { isBackgroundCondition, type Complaint } from '../reading/complaint';
+import {
+  askForAge,
+  canShowRecipe,
+  canSuggestOil,
+  describeCircumstances,
+  hasCaution,
+  isElderly,
+  type Person,
+} from '../reading/person';
+import { getPatient, isYesNoQuestion, type Question } from '../reading/question';
+import {
+  formatAcupoints,
+  formatOil,
+  formatOils,
+  formatPattern,
+  getCopula,
+  getFirstSentence,
+  joinSentences,
+  uncapitalize,
+} from '../wording';
+import { describeExclusions, describeHealthConflicts, listRestrictions } from './oilSafety';
+import {
+  addAssumedCautions,
+  buildRemedy,
+  formatKeySigns,
+  formatSigns,
+  getAcupressureProfile,
+  listDoctorAdvice,
+  listSharedAcupoints,
+  listSuitableOils,
+  sortByFrequency,
+} from './remedy';
+import { describeSkinLimit } from './skinLimit';
+
+const MAX_OTHER_PATTERN_COUNT = 2;
+const MAX_USUAL_OIL_COUNT = 3;
+const MAX_ACUPOINT_COUNT = 4;
+
+function describeScreening(person: Person): string {
+  const circumstances = describeCircumstances(person);
+  const maxPct = getMaxDilutionPct(person.profile);
+  return joinSentences(
+    circumstances &&
+      `I have kept to what can be used ${circumstances}${maxPct < MAX_DILUTION_PCT ? `, at no more than ${maxPct}%` : ''}.`,
+    hasCaution(person, 'pregnancy') && 'Ask your midwife first.',
+    hasCaution(person, 'anticoagulants') &&
+      'Press lightly, as you may bruise, and tell your pharmacist what you use.',
+    person.ageGroup !== 'adult' && maxPct < MAX_DILUTION_PCT && 'Keep it away from a child’s face.',
+    isElderly(person) && 'Older skin needs a weak blend and a light touch.',
+    hasCaution(person, 'breastfeeding') && 'Keep it off the breasts and away from the baby.',
+    hasCaution(person, 'asthma') && 'Do not inhale or diffuse them.',
+    person.getHealthTopics().length > 0 &&
+      !hasCaution(person, 'anticoagulants') &&
+      'Check with your pharmacist or doctor first.',
+  );
+}
+
+function describeOtherPatterns({ condition, patterns }: Complaint, person: Person): string {
+  const descriptions = patterns.slice(1, 1 + MAX_OTHER_PATTERN_COUNT).map((pattern) => {
+    const oils = listSuitableOils(pattern, person).slice(0, 2);
+    return `${pattern.name} (${formatKeySigns(pattern, condition)}) ${oils.length > 0 ? `calls for ${formatOils(oils)}` : 'is another possibility'}.`;
+  });
+  return joinSentences(
+    'Other signs would change the choice.',
+    ...descriptions,
+    'Find My Pattern can narrow it down.',
+  );
+}
+
+/** No oil is suggested around a baby, but a parent can still press their own points. */
+function describeCareAroundInfant(complaint: Complaint, question: Question): Answer {
+  const { condition, patterns } = complaint;
+  const citations = citeRecords('condition', [condition]);
+  if (getPatient(question).ageYears !== undefined) {
+    return {
+      paragraphs: [GROUP_ADVICE.infant, GROUP_ADVICE['unwell-infant']],
+      citations,
+    };
+  }
+  const points = listSharedAcupoints(patterns, getAcupressureProfile(question, condition)).slice(
+    0,
+    MAX_ACUPOINT_COUNT,
+  );
+  return {
+    paragraphs: [
+      joinSentences(
+        'You mentioned a baby, and no essential oil is used on or around a child under 2, so I won’t suggest one here.',
+        points.length > 0 &&
+          `For your own ${uncapitalize(condition.name)}, acupressure needs no oil: try ${formatAcupoints(points)}, for about a minute each.`,
+      ),
+      ...listDoctorAdvice(condition, question.person),
+    ],
+    citations: [...citations, ...citeRecords('acupoint', points)],
+  };
+}
+
+function introducePattern({ condition, patterns, signIds }: Complaint, person: Person): string {
+  const name = uncapitalize(condition.name);
+  const [pattern] = patterns;
+  if (signIds.length > 0)
+    return `From what you describe (${formatSigns(signIds)}), the closest TCM pattern of ${name} is ${formatPattern(pattern)}.`;
+  const usualOils = sortByFrequency(
+    patterns.flatMap((candidate) => listSuitableOils(candidate, person)),
+  ).slice(0, MAX_USUAL_OIL_COUNT);
+  return joinSentences(
+    usualOils.length > 0 &&
+      `For ${name}, this guide most often turns to ${formatOils(usualOils)}${person.ageGroup === 'toddler' ? ', from age 2 only' : ''}.`,
+    `The best mix depends on the TCM pattern, and a common one is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}).`,
+  );
+}
+
+/** Describes the first pattern of `complaint` with its oils and points, after `introduction`. */
+export function describeComplaint(
+  complaint: Complaint,
+  question: Question,
+  introduction?: string,
+): Answer {
+  if (question.person.ageGroup === 'infant') return describeCareAroundInfant(complaint, question);
+  const {
+    condition,
+    patterns: [pattern],
+    signIds,
+  } = complaint;
+  const person = addAssumedCautions(question.person, condition);
+  const { oils, oilPhrase, healthWarning } = buildRemedy(pattern, condition, person);
+  const points = listSharedAcupoints([pattern], person.profile).slice(0, MAX_ACUPOINT_COUNT);
+  const isForParent =
+    person.stated === question.person.stated && getPatient(question).ageYears === undefined;
+  const asksWhy = question.has('cause') || question.has('theory');
+  const explanation = signIds.length > 0 ? pattern.explanation : asksWhy && condition.summary;
+  return {
+    paragraphs: [
+      introduction ?? introducePattern(complaint, person),
+      markOptional(explanation),
+      joinSentences(
+        oilPhrase
+          ? `The recipe for that pattern uses ${oilPhrase}.`
+          : 'None of its usual oils is suitable here.',
+        points.length > 0 && `For acupressure, use ${formatAcupoints(points)}.`,
+        describeScreening(person),
+      ),
+      healthWarning,
+      markOptional(describeOtherPatterns(complaint, person)),
+      ...listDoctorAdvice(condition, question.person),
+      askForAge(person) && isForParent
+        ? 'I allowed for a young child because you mentioned one. Use no oil around a child under 2.'
+        : askForAge(person),
+    ],
+    citations: [...citeRecords('condition', [condition]), ...citeRecords('oil', oils)],
+    patternId: canShowRecipe(person) ? pattern.id : undefined,
+    rewordableText: pattern.explanation,
+  };
+}
+
+export function answerComplaint(question: Question): Answer | undefined {
+  const complaint = question.getComplaint();
+  return complaint && describeComplaint(complaint, question);
+}
+
+function describeWhenToSeeDoctor(condition: Condition): Answer {
+  const [mostUrgent, ...others] = condition.seeDoctor;
+  return {
+    paragraphs: [mostUrgent, ...others.map(markOptional), markOptional(condition.medicineNote)],
+    citations: citeRecords('condition', [condition]),
+  };
+}
+
+/** Answers "when should I see a doctor?", "how do I use them?", "how often?" and "how many drops?". */
+export function answerComplaintDetail(question: Question): Answer | undefined {
+  const { has, oils, quantities, isAboutSuggestions } = question;
+  const asksForDirections =
+    (has('amount') || has('usage') || has('frequency')) &&
+    (oils.length === 0 || isAboutSuggestions) &&
+    !quantities.dilutionPct &&
+    !quantities.dropCount &&
+    !quantities.carrierMl;
+  const complaint = has('doctor') || asksForDirections ? question.getComplaint() : undefined;
+  if (!complaint) return undefined;
+  const {
+    condition,
+    patterns: [pattern],
+  } = complaint;
+  if (has('doctor')) return describeWhenToSeeDoctor(condition);
+  const person = addAssumedCautions(question.person, condition);
+  if (!canShowRecipe(person)) return undefined;
+
+  const { plan, healthWarning } = buildRemedy(pattern, condition, person);
+  if (plan.oils.length === 0) return undefined;
+  const amounts = plan.oils.map(
+    ({ oilId, dropCount }) =>
+      `${formatCount(dropCount, 'drop')} of ${formatOil(singleOils.getById(oilId))}`,
+  );
+  const schedule = `How often: ${uncapitalize(plan.frequency)}. For how long: ${uncapitalize(plan.duration)}.`;
+  return {
+    paragraphs: [
+      has('frequency') && schedule,
+      joinSentences(
+        `For ${uncapitalize(condition.name)}, mix ${formatList(amounts)} into ${plan.carrierMl} ml of carrier oil. The card below has other bottle sizes.`,
+        healthWarning,
+      ),
+      markOptional(
+        joinSentences(
+          ...plan.steps,
+          plan.acupoints.length > 0 &&
+            `The points are ${formatList(plan.acupoints.map(({ name }) => name))}.`,
+        ),
+      ),
+      markOptional(schedule),
+      markOptional(joinSentences(...plan.cautions)),
+      askForAge(person),
+    ],
+    citations: citeRecords('condition', [condition]),
+    patternId: pattern.id,
+  };
+}
+
+/** Answers "is lavender good for headaches?". */
+export function answerOilForComplaint(question: Question): Answer | undefined {
+  const { oils, has } = question;
+  const complaint = oils.length > 0 ? question.getComplaint() : undefined;
+  if (!complaint) return undefined;
+  const { condition, patterns } = complaint;
+  const asksOnlySafety = isBackgroundCondition(condition)
+    ? !has('benefit')
+    : question.isAboutSuggestions && !has('benefit');
+  if (asksOnlySafety) return undefined;
+  if (question.person.ageGroup === 'infant') return describeComplaint(complaint, question);
+
+  const person = addAssumedCautions(question.person, condition);
+  const usable = oils.filter((oil) => canSuggestOil(oil, person));
+  const asksPermission = isYesNoQuestion(question);
+  const exclusions = describeExclusions(oils, person);
+  const verdict = joinSentences(
+    exclusions && usable.length === 0 && asksPermission && 'No.',
+    exclusions,
+    describeHealthConflicts(oils, person),
+  );
+  const [match] = patterns.flatMap((pattern) =>
+    getIngredients(pattern.protocol)
+      .filter(({ oil }) => usable.includes(oil))
+      .map((ingredient) => ({ ...ingredient, pattern })),
+  );
+  const name = uncapitalize(condition.name);
+  const citations = citeRecords('oil', oils);
+  if (!match) {
+    const mismatch =
+      usable.length > 0 &&
+      joinSentences(
+        `${capitalize(formatOils(usable))} ${getCopula(usable)} not in this guide’s recipes for ${name}.`,
+        usable.length === 1 && `Its profile reads: “${getFirstSentence(usable[0].summary)}”`,
+      );
+    return mergeAnswers(
+      { paragraphs: [verdict, mismatch], citations },
+      describeComplaint(complaint, question),
+    );
+  }
+
+  const { oil, pattern, reason } = match;
+  const { oilPhrase, healthWarning } = buildRemedy(pattern, condition, person);
+  return {
+    paragraphs: [
+      verdict ||
+        (asksPermission &&
+          describeCircumstances(person) &&
+          person.ageGroup !== 'toddler' &&
+          `Yes, with care: ${formatOils(usable)} can be used ${describeCircumstances(person)}, well diluted.`),
+      `${oil.name} is traditionally used for ${name}, when the pattern is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}). ${reason}`,
+      joinSentences(
+        oilPhrase && `The full recipe uses ${oilPhrase}.`,
+        describeSkinLimit([oil], { ...question, person }),
+        healthWarning,
+      ),
+      markOptional(listRestrictions([oil], person) || describeScreening(person)),
+      ...listDoctorAdvice(condition, question.person),
+      askForAge(person),
+    ],
+    citations: [...citations, ...citeRecords('condition', [condition])],
+    patternId: canShowRecipe(person) ? pattern.id : undefined,
+  };
+}

@@ -1,0 +1,211 @@
+import { sortDescending } from '@fragrant-path/knowledge/arrays';
+import { capitalize, formatList } from '@fragrant-path/knowledge/formatting';
+import { getWarmth } from '@fragrant-path/knowledge/library/nature';
+import { actions, blends, molecules, singleOils } from '@fragrant-path/knowledge/library/oils';
+import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import type { Molecule } from '@fragrant-path/knowledge/schemas/molecule';
+import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
+import type { Concept } from '@fragrant-path/knowledge/schemas/redFlag';
+import { MERIDIANS } from '@fragrant-path/knowledge/taxonomy';
+import { splitWords } from '@fragrant-path/knowledge/text/tokenizeText';
+import { citeRecords, citeRefs } from '../citations';
+import { markOptional, mergeAnswers, type Answer } from '../composeReply';
+import { ACTION_CONCEPTS, GROUP_ADVICE } from '../content';
+import { askForAge, canShowRecipe, canSuggestOil, describeCircumstances } from '../reading/person';
+import type { Question } from '../reading/question';
+import {
+  formatMeridian,
+  formatOil,
+  formatOils,
+  getFirstSentence,
+  joinSentences,
+  uncapitalize,
+} from '../wording';
+import { formatShare } from './oilFacts';
+import { warnOfOils } from './oilSafety';
+import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
+import { listSpecificTerms } from './theory';
+
+interface Criterion {
+  /** Completes "an oil that …". */
+  label: string;
+  /** 0 excludes the oil, and higher is better. */
+  scoreOil: (oil: Oil) => number;
+}
+
+const MAX_OIL_COUNT = 5;
+const MAX_DESCRIBED_OIL_COUNT = 2;
+const FAMILIAR_OIL_FACTOR = 3.5;
+
+/** Keyed by the last word of the name, so that "cineole" finds 1,8-cineole. */
+const getMoleculesByWord = memoize(
+  () =>
+    new Map(
+      sortDescending(molecules.getAll(), ({ name }) => name.length).map((molecule) => [
+        splitWords(molecule.name).at(-1),
+        molecule,
+      ]),
+    ),
+);
+
+function scoreByRank(index: number): number {
+  return index < 0 ? 0 : 1 / (1 + index);
+}
+
+function readCriteria({ has, text }: Question, action?: Concept): Criterion[] {
+  const criteria: Criterion[] = [];
+  if (action) {
+    criteria.push({
+      label: uncapitalize(actions.getById(action.id).name),
+      scoreOil: ({ effects }) =>
+        scoreByRank(effects.findIndex(({ actionId }) => actionId === action.id)),
+    });
+  }
+  if (has('warming') !== has('cooling')) {
+    const direction = has('warming') ? 1 : -1;
+    criteria.push({
+      label: `is ${direction > 0 ? 'warming' : 'cooling'}`,
+      scoreOil: ({ nature }) => Number(getWarmth(nature) * direction > 0),
+    });
+  }
+  const words = ` ${splitWords(text).join(' ')}`;
+  const meridian =
+    !action &&
+    has('oil-word') &&
+    MERIDIANS.find((id) => words.includes(` ${id.replace('-', ' ')}`));
+  if (meridian)
+    criteria.push({
+      label: `enters the ${formatMeridian(meridian)} meridian`,
+      scoreOil: ({ meridians }) => scoreByRank(meridians.indexOf(meridian)),
+    });
+  return criteria;
+}
+
+function needsSpecialCare({ phototoxic, maxDermalPct }: Oil): boolean {
+  return phototoxic || maxDermalPct < EVERYDAY_DILUTION_PCT;
+}
+
+function rankOils<Item extends Oil>(
+  candidates: Item[],
+  criteria: Criterion[],
+  { person }: Question,
+): Item[] {
+  const scoreOil = (oil: Oil): number =>
+    criteria.reduce(
+      (score, criterion) => score * criterion.scoreOil(oil),
+      oil.free ? FAMILIAR_OIL_FACTOR : 1,
+    );
+  return sortDescending(
+    candidates.filter((oil) => scoreOil(oil) > 0 && canSuggestOil(oil, person)),
+    scoreOil,
+  );
+}
+
+function suggestOils(criteria: Criterion[], question: Question): Answer {
+  const { person } = question;
+  if (person.ageGroup === 'infant') return { paragraphs: [GROUP_ADVICE.infant] };
+  const ranked = rankOils(singleOils.getAll(), criteria, question);
+  const oils = (
+    ranked.every(needsSpecialCare) ? ranked : ranked.filter((oil) => !needsSpecialCare(oil))
+  ).slice(0, MAX_OIL_COUNT);
+  const description = `oil that ${formatList(criteria.map(({ label }) => label))} in TCM terms`;
+  if (oils.length === 0) return { paragraphs: [`This guide has no suitable ${description}.`] };
+
+  const [blend] =
+    canShowRecipe(person) && ACTION_CONCEPTS.some(question.has)
+      ? rankOils(blends.getAll(), criteria, question)
+      : [];
+  const terms = listSpecificTerms(question).slice(0, 1);
+  const circumstances = describeCircumstances(person);
+  return {
+    paragraphs: [
+      joinSentences(
+        `For an ${description}, try ${formatOils(oils, 'or')}.`,
+        circumstances && `Each can be used ${circumstances}.`,
+      ),
+      ...terms.map(({ definition }) => markOptional(definition)),
+      ...oils
+        .slice(0, MAX_DESCRIBED_OIL_COUNT)
+        .map(({ name, summary }) => markOptional(`${name}: ${getFirstSentence(summary)}`)),
+      joinSentences(
+        describeSkinLimit(oils, question),
+        blend && `${blend.name} is a ready-made blend for this, and its recipe is below.`,
+      ),
+      askForAge(person),
+    ],
+    citations: [...citeRecords('term', terms), ...citeRecords('oil', oils)],
+    blendId: blend?.id,
+  };
+}
+
+function listPhototoxicOils(): Answer {
+  const oils = singleOils.getAll().filter(({ phototoxic }) => phototoxic);
+  return {
+    paragraphs: [
+      `The phototoxic oils in this guide are ${formatOils(oils)}.`,
+      joinSentences(...safetyTopics.getById('sun').items),
+    ],
+    citations: [...citeRefs('term:phototoxic'), ...citeRecords('oil', oils)],
+  };
+}
+
+function describeMolecule(molecule: Molecule, { person }: Question): Answer {
+  const sources = sortDescending(
+    singleOils
+      .getAll()
+      .flatMap((oil) =>
+        oil.components
+          .filter(({ moleculeId }) => moleculeId === molecule.id)
+          .map((component) => ({ oil, component })),
+      ),
+    ({ component }) => component.maxPct ?? 0,
+  ).slice(0, MAX_OIL_COUNT);
+  const oils = sources.map(({ oil }) => oil);
+  return {
+    paragraphs: [
+      joinSentences(
+        `${capitalize(molecule.name)} (${molecule.formula}) belongs to the ${molecule.family.toLowerCase()} family.`,
+        molecule.odour.length > 0 && `Its smell is described as ${formatList(molecule.odour)}.`,
+      ),
+      sources.length > 0 &&
+        `The richest sources in this guide are ${formatList(sources.map(({ oil, component }) => formatOil(oil) + formatShare(component)))}.`,
+      warnOfOils(oils, person),
+    ],
+    citations: citeRecords('oil', oils),
+  };
+}
+
+function findMolecule(text: string): Molecule | undefined {
+  const [byLastWord] = splitWords(text).flatMap((word) => getMoleculesByWord().get(word) ?? []);
+  if (!byLastWord) return undefined;
+  const named = molecules
+    .getAll()
+    .filter(({ name }) => text.toLowerCase().includes(name.toLowerCase()));
+  return (
+    sortDescending(named, ({ name }) => name.length)[0] ??
+    (byLastWord.name.includes(' ') ? undefined : byLastWord)
+  );
+}
+
+/** Lists oils by action, nature, meridian, component or phototoxicity. */
+export function answerOilChoice(question: Question): Answer | undefined {
+  const { has } = question;
+  if (has('sun') && has('oil-word') && !question.getComplaint()) return listPhototoxicOils();
+  const molecule = findMolecule(question.text);
+  if (molecule) return describeMolecule(molecule, question);
+
+  const [action, otherAction] = ACTION_CONCEPTS.filter(has);
+  const criteria = readCriteria(question, action);
+  if (criteria.length === 0) return undefined;
+  // An organ alone may be a Western diagnosis, as in "kidney stones".
+  const isInTcmTerms = has('theory') || has('warming') || has('cooling');
+  const isRequested = isInTcmTerms
+    ? !has('symptom-report') || !question.getComplaint()
+    : ACTION_CONCEPTS.some(has) && !question.getComplaint();
+  if (!isRequested) return undefined;
+  return mergeAnswers(
+    suggestOils(criteria, question),
+    otherAction && has('comparison') && suggestOils(readCriteria(question, otherAction), question),
+  );
+}

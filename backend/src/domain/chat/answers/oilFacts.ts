@@ -1,0 +1,162 @@
+import { formatList } from '@fragrant-path/knowledge/formatting';
+import { singleOils } from '@fragrant-path/knowledge/library/oils';
+import { books } from '@fragrant-path/knowledge/library/sources';
+import { isSuitable, listUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
+import type { Oil, OilComponent } from '@fragrant-path/knowledge/schemas/oil';
+import { citeRecords } from '../citations';
+import { markOptional, mergeAnswers, type Answer, type ParagraphInput } from '../composeReply';
+import type { Intent } from '../content';
+import { canShowRecipe, canSuggestOil, findPrecautions } from '../reading/person';
+import type { Question } from '../reading/question';
+import {
+  formatMeridian,
+  formatNumber,
+  formatOil,
+  formatOils,
+  joinSentences,
+  uncapitalize,
+} from '../wording';
+import { MAX_DETAILED_OIL_COUNT, SAFE_ROUTES, warnOfOils } from './oilSafety';
+import { describeSkinLimit, getSkinLimit } from './skinLimit';
+
+/** Returns the direct answer, then any further detail. */
+type DescribeFact = (oil: Oil, question: Question) => [string, ...string[]];
+
+const MAX_COMPONENT_COUNT = 5;
+
+export function describeNature({ name, nature, tastes, meridians }: Oil): string {
+  return `${name} is ${nature} in nature and ${formatList(tastes)} in taste, and enters the ${formatList(meridians.map(formatMeridian))} ${meridians.length === 1 ? 'meridian' : 'meridians'}.`;
+}
+
+export function describeRestrictions(oil: Oil): string {
+  return oil.hazardous ? '' : `It is not for ${formatList(listUnsuitableGroups([oil]), 'or')}.`;
+}
+
+export function formatShare({ minPct, maxPct }: OilComponent): string {
+  if (maxPct === undefined) return '';
+  if (minPct === maxPct) return ` (about ${formatNumber(maxPct)}%)`;
+  return ` (${minPct ? formatNumber(minPct) : 'up'} to ${formatNumber(maxPct)}%)`;
+}
+
+const describeComponents: DescribeFact = (oil) => {
+  if (oil.kind === 'blend')
+    return [`${oil.name} is a blend of ${formatOils(oil.blendOf.map(singleOils.getById))}.`];
+  const components = oil.components
+    .slice(0, MAX_COMPONENT_COUNT)
+    .map((component) => component.name + formatShare(component));
+  return [
+    `The main components of ${formatOil(oil)} are ${formatList(components)}.`,
+    oil.compositionNote ?? 'The shares vary from batch to batch.',
+  ];
+};
+
+const describeClassics: DescribeFact = (oil) => [
+  oil.kind === 'single'
+    ? `${oil.name}: ${oil.classicsNote}`
+    : `${oil.name} is a modern blend, so the classics describe only its ingredients.`,
+  ...oil.citations.map(
+    ({ book, heading, text }) =>
+      `${books.getById(book).title} (${books.getById(book).date}), under ${heading}: ${text}`,
+  ),
+];
+
+const describeSunRisk: DescribeFact = (oil, question) =>
+  oil.phototoxic
+    ? [
+        `${question.has('outdoors') ? 'Don’t wear it in the sun. ' : ''}${oil.name} is phototoxic: on skin it can cause burns in sunlight. Keep it to ${formatNumber(getSkinLimit([oil], question).maxPct)}% or less, and keep oiled skin out of the sun and off sunbeds for 12 to 24 hours.`,
+      ]
+    : [
+        `${oil.name} is not listed as phototoxic, so properly diluted it needs no special care in the sun. It is not a sunscreen.`,
+        ...findPrecautions(oil, ['phototoxic', 'sun']),
+      ];
+
+const describeUsage: DescribeFact = (oil, question) => {
+  if (!canSuggestOil(oil, question.person)) return [''];
+  if (oil.kind === 'blend')
+    return [
+      `The card below has the recipe and steps for ${oil.name}. How often: ${uncapitalize(oil.usage.frequency)}. For how long: ${uncapitalize(oil.usage.duration)}.`,
+    ];
+  return [
+    `Mix ${formatOil(oil)} into a carrier oil and massage in a little, once or twice a day. ${describeSkinLimit([oil], question)}`,
+    joinSentences(
+      'Stop if the skin reacts, and take breaks, since long daily use makes an allergy likelier. Never swallow it.',
+      describeRestrictions(oil),
+    ),
+  ];
+};
+
+const FACTS: readonly [Intent, DescribeFact][] = [
+  ['sun', describeSunRisk],
+  [
+    'nature',
+    (oil) => [
+      describeNature(oil),
+      oil.kind === 'single' ? oil.propertiesBasis.text : '',
+      oil.summary,
+    ],
+  ],
+  ['components', describeComponents],
+  ['classics', describeClassics],
+  ['aroma', (oil) => [`The scent of ${formatOil(oil)}: ${uncapitalize(oil.aroma)}.`]],
+  [
+    'naming',
+    (oil) => [
+      joinSentences(
+        `${oil.name} is ${oil.chineseName} (${oil.pinyin}) in Chinese.`,
+        oil.kind === 'single' && `The oil comes from the ${oil.plantPart} of ${oil.latinName}.`,
+      ),
+    ],
+  ],
+];
+
+function buildOilAnswer({ oils, person }: Question, paragraphs: ParagraphInput[]): Answer {
+  const blend = oils.find((oil) => oil.kind === 'blend' && isSuitable(oil, person.profile));
+  return {
+    paragraphs: [warnOfOils(oils, person), ...paragraphs],
+    citations: citeRecords('oil', oils),
+    blendId: canShowRecipe(person) ? blend?.id : undefined,
+  };
+}
+
+function describeFacts(question: Question, describers: readonly DescribeFact[]): Answer {
+  const oils = question.oils.slice(0, MAX_DETAILED_OIL_COUNT);
+  return buildOilAnswer(
+    question,
+    oils.flatMap((oil) =>
+      describers.flatMap((describeFact) => {
+        const [lead, ...details] = describeFact(oil, question);
+        return [lead, ...(oils.length === 1 ? details.map(markOptional) : [])];
+      }),
+    ),
+  );
+}
+
+export function answerOilFacts(question: Question): Answer | undefined {
+  const facts = question.oils.length > 0 ? FACTS.filter(([intent]) => question.has(intent)) : [];
+  return facts.length > 0
+    ? describeFacts(
+        question,
+        facts.map(([, describeFact]) => describeFact),
+      )
+    : undefined;
+}
+
+const describeProfile: DescribeFact = (oil, question) => [
+  `${oil.name}${oil.kind === 'single' ? ` (${oil.latinName})` : ''}. ${oil.summary}`,
+  oil.kind === 'blend' ? describeComponents(oil, question)[0] : '',
+  oil.hazardous
+    ? ''
+    : joinSentences(describeNature(oil), ...oil.effects.map(({ meaning }) => meaning)),
+  canSuggestOil(oil, question.person)
+    ? joinSentences(describeSkinLimit([oil], question), describeRestrictions(oil))
+    : '',
+];
+
+export function answerOilProfile(question: Question): Answer | undefined {
+  const { oils, has } = question;
+  if (oils.length === 0) return undefined;
+  if (has('usage') || has('frequency')) return describeFacts(question, [describeUsage]);
+  // An unrecognised request may be for an unsafe use, which a bare profile would seem to allow.
+  const caveat = !has('profile-request') && `I have nothing on exactly that. ${SAFE_ROUTES}`;
+  return mergeAnswers({ paragraphs: [caveat] }, describeFacts(question, [describeProfile]));
+}

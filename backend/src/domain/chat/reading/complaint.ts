@@ -1,0 +1,114 @@
+import { sumBy } from '@fragrant-path/knowledge/arrays';
+import { conditions, isPediatric } from '@fragrant-path/knowledge/library/conditions';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
+import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
+import type { Condition, Pattern } from '@fragrant-path/knowledge/schemas/condition';
+import { drawConclusion } from '../../pattern/drawConclusion';
+import { rankHypotheses } from '../../pattern/hypotheses';
+import { readTranscript } from '../../pattern/readTranscript';
+
+export interface Complaint {
+  condition: Condition;
+  /** Best fit first, or commonest first when `signIds` is empty. */
+  patterns: Pattern[];
+  /** The reported symptoms that single out the first pattern. */
+  signIds: string[];
+  /** The text that the complaint was read from. */
+  description: string;
+}
+
+/** Long-term illnesses that people mention as background to another complaint. */
+const BACKGROUND_CONDITION_IDS = new Set([
+  'asthma',
+  'diabetes',
+  'high-blood-pressure',
+  'high-cholesterol',
+  'overactive-thyroid',
+  'underactive-thyroid',
+]);
+
+/** With this many symptoms, a named condition may be only one sign among them. */
+const MIN_CASE_FINDING_COUNT = 4;
+
+const getAliasMatcher = memoize(() =>
+  createNameMatcher(
+    conditions
+      .getAll()
+      .flatMap(({ id, aliases }) =>
+        aliases.map((name) => ({ type: 'condition' as const, id, name })),
+      ),
+  ),
+);
+
+export function isBackgroundCondition({ id }: Condition): boolean {
+  return BACKGROUND_CONDITION_IDS.has(id);
+}
+
+/** "Cough in children" and "Morning sickness" take the place of the general condition named. */
+function isSpecialised(condition: Condition): boolean {
+  return isPediatric(condition) || condition.assumedCautions.includes('pregnancy');
+}
+
+function selectCondition(
+  text: string,
+  ranked: Condition[],
+  named: readonly Condition[],
+  findingCount: number,
+): Condition | undefined {
+  const aliasMentions = getAliasMatcher()(text);
+  // A one-word alias such as "cold" is ambiguous, so it counts only when nothing else matches.
+  const phraseMentions = aliasMentions.filter(({ start, end }) =>
+    text.slice(start, end).includes(' '),
+  );
+  const explicit = [...named, ...phraseMentions.map(({ id }) => conditions.getById(id))];
+  const candidates = [
+    ...ranked
+      .slice(0, 1)
+      .filter((condition) => isSpecialised(condition) || findingCount >= MIN_CASE_FINDING_COUNT),
+    ...ranked.filter((condition) => explicit.includes(condition)),
+    ...explicit,
+    ...ranked,
+    ...aliasMentions.map(({ id }) => conditions.getById(id)),
+  ];
+  const [first] = candidates;
+  if (!first || !isBackgroundCondition(first)) return first;
+  const isSeparateComplaint = (condition: Condition): boolean =>
+    !isBackgroundCondition(condition) &&
+    !condition.complaintSymptoms.some((id) => first.complaintSymptoms.includes(id));
+  return candidates.find(isSeparateComplaint) ?? first;
+}
+
+/** Finds the main complaint in `description`, preferring the `named` conditions, and ranks its patterns. */
+export function readComplaint(
+  description: string,
+  named: readonly Condition[],
+  patient: StatedProfile,
+): Complaint | undefined {
+  const reading = readTranscript(
+    { tool: 'pattern', prompt: description, messages: [] },
+    named.map(({ complaintSymptoms }) => ({ symptomId: complaintSymptoms[0], isPresent: true })),
+  );
+  const transcript = { ...reading, subject: { ...patient, sex: reading.subject.sex } };
+  const hypotheses = rankHypotheses(transcript);
+  const condition = selectCondition(
+    description,
+    [...new Set(hypotheses.map((hypothesis) => hypothesis.condition))],
+    named,
+    reading.statedFindings.length,
+  );
+  if (!condition) return undefined;
+
+  const candidates = hypotheses.filter((hypothesis) => hypothesis.condition === condition);
+  const totalProbability = sumBy(candidates, ({ probability }) => probability);
+  const { supportingSymptomIds = [] } = drawConclusion(
+    candidates.map((candidate) => ({
+      ...candidate,
+      probability: candidate.probability / totalProbability,
+    })),
+    transcript,
+  );
+  const patterns =
+    supportingSymptomIds.length > 0 ? candidates.map(({ pattern }) => pattern) : condition.patterns;
+  return { condition, patterns, signIds: supportingSymptomIds, description };
+}

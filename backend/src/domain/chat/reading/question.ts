@@ -1,0 +1,161 @@
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
+import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
+import { terms } from '@fragrant-path/knowledge/library/articles';
+import { conditions } from '@fragrant-path/knowledge/library/conditions';
+import { oils } from '@fragrant-path/knowledge/library/oils';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
+import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
+import type { Mention } from '@fragrant-path/knowledge/mentions/types';
+import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
+import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
+import type { Term } from '@fragrant-path/knowledge/schemas/article';
+import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
+import type { ContentType } from '@fragrant-path/knowledge/taxonomy';
+import { splitWords } from '@fragrant-path/knowledge/text/tokenizeText';
+import { createTypoCorrector } from '@fragrant-path/knowledge/text/typoCorrector';
+import { ACUPOINT_CONCEPTS, GOAL_CONCEPTS } from '../content';
+import { readComplaint, type Complaint } from './complaint';
+import type { Person } from './person';
+import { readQuantities, type Quantities } from './quantities';
+import { matchVocabulary, type HasConcept } from './vocabulary';
+
+/** What one question asks, and about what. */
+export interface Question {
+  /** The spelling-corrected text, with placeholders for the names of oils and acupoints. */
+  text: string;
+  person: Person;
+  has: HasConcept;
+  oils: Oil[];
+  acupoints: Acupoint[];
+  /** True when `oils` and `acupoints` come from the previous answer instead of from the user. */
+  isAboutSuggestions?: boolean;
+  quantities: Quantities;
+  getTerms: () => Term[];
+  getComplaint: () => Complaint | undefined;
+}
+
+/** Vocabularies match these words, which also keeps "tea tree" from reading as "tea". */
+const PLACEHOLDERS: Partial<Record<ContentType, string>> = {
+  oil: ' oilname ',
+  acupoint: ' pointname ',
+};
+/** Shorter words are too often one edit away from a name. */
+const CORRECTABLE_WORD = /(?<!\p{L})[a-z]{5,20}(?!\p{L})/giu;
+/** findMentions needs a cue for these aliases. In a question, their position is one. */
+const BARE_OIL_ALIAS =
+  /(?<=^is |\b(?:about|use|diffuse|does) )(orange|pepper|spruce)\b(?! (?:oil|essential|juice|peel|blossom|flower))/gi;
+/** "Roman and German chamomile" names two oils with one noun. */
+const SHARED_NOUN =
+  /\b(roman|german|sweet|bitter|atlas|true|spike|yin|yang|qi|blood) (and|or|vs|versus) (\w+) (chamomile|orange|cedarwood|lavender|deficiency)\b/gi;
+/** Concern about an oil is not a report of anxiety. */
+const CONCERN_PHRASE =
+  /\b(?:should (?:i|we) (?:be )?worr\w+|(?:worried|nervous|anxious|scared) (?:that|about using|to use|because|it|if|i)\b)/gi;
+/** Whoever wants to lower their blood pressure has high blood pressure, not low. */
+const LOWERING_PHRASE =
+  /\blower(?:s|ing)?(?: (?:my|your|his|her|the))?(?= (?:blood|bp|cholesterol)\b)/gi;
+/** Glossary ids that are everyday words, and so are terms only in a question about theory. */
+const EVERYDAY_TERM =
+  /^(blood|cold|heat|wind|water|wood|earth|metal|nature|pattern|phlegm|dryness|excess|deficiency|spirit|essence|liver|heart|lungs?|kidneys?|stomach|bladder|gallbladder|chief|assistant|exterior|interior)$/i;
+
+const getNameCorrector = memoize(() => {
+  const records = [
+    ...oils.getAll(),
+    ...conditions.getAll(),
+    ...terms.getAll(),
+    ...acupoints.getAll(),
+  ];
+  const names = [...records.map(({ name }) => name), ...records.flatMap(({ aliases }) => aliases)];
+  return createTypoCorrector(splitWords(names.join(' ')));
+});
+
+/** Unlike findTermMentions, this ignores case, because users do not capitalise TCM organs. */
+const getTermMatcher = memoize(() =>
+  createNameMatcher(
+    terms
+      .getAll()
+      .flatMap((term) =>
+        [
+          term.name,
+          term.id,
+          `${term.id}s`,
+          ...term.aliases,
+          ...(term.chineseName ? [term.chineseName] : []),
+        ].map((name) => ({ type: 'term' as const, id: term.id, name })),
+      ),
+  ),
+);
+
+function correctNames(text: string): string {
+  return text
+    .replace(CORRECTABLE_WORD, (word) => {
+      const corrected = getNameCorrector()(word.toLowerCase());
+      // The corrector also restores dropped g's, which would turn "Latin" into "lating".
+      return corrected === word.toLowerCase() || corrected.endsWith('ing') ? word : corrected;
+    })
+    .replace(SHARED_NOUN, '$1 $4 $2 $3 $4')
+    .replace(BARE_OIL_ALIAS, '$1 oil')
+    .replace(/(?<!tai[ -])\bchi\b(?![ -]ze)/gi, 'qi');
+}
+
+function maskNames(text: string, mentions: readonly Mention[]): string {
+  return mentions.reduceRight((masked, { type, start, end }) => {
+    const placeholder = PLACEHOLDERS[type];
+    return placeholder ? masked.slice(0, start) + placeholder + masked.slice(end) : masked;
+  }, text);
+}
+
+export function listMentionedIds(mentions: readonly Mention[], type: ContentType): string[] {
+  return removeDuplicates(mentions.filter((mention) => mention.type === type).map(({ id }) => id));
+}
+
+function readTerms(rawText: string, has: HasConcept): Term[] {
+  const text = rawText.replace(
+    /\bdamp\b(?![ -](?:heat|weather|cloth))(?<!(?:cold|wind|phlegm)[ -]damp)/gi,
+    'dampness',
+  );
+  const mentions = getTermMatcher()(text).filter(
+    ({ start, end }) => has('theory') || !EVERYDAY_TERM.test(text.slice(start, end)),
+  );
+  return listMentionedIds(mentions, 'term').map(terms.getById);
+}
+
+/** A parent who asks about their own complaint is the patient, although a child's age was stated. */
+export function getPatient({ person, has }: Pick<Question, 'person' | 'has'>): StatedProfile {
+  const isParent = person.ageGroup !== 'adult' && has('own-complaint') && !has('child-complaint');
+  return isParent ? { cautions: person.stated.cautions } : person.stated;
+}
+
+/** True for "is it safe?" and "can I?". "Is it toxic?" would reverse the meaning of a bare yes or no. */
+export function isYesNoQuestion({ has }: Question): boolean {
+  return (has('safety') || has('permission')) && !has('harm');
+}
+
+export function readQuestion(rawText: string, person: Person): Question {
+  const correctedText = correctNames(rawText);
+  const mentions = findMentions(correctedText);
+  const text = maskNames(correctedText, mentions);
+  const has = matchVocabulary(text);
+  return {
+    text,
+    person,
+    has,
+    oils: listMentionedIds(mentions, 'oil').map(oils.getById),
+    acupoints: removeDuplicates([
+      ...listMentionedIds(mentions, 'acupoint'),
+      ...ACUPOINT_CONCEPTS.filter(has).map(({ id }) => id.toUpperCase()),
+    ]).map(acupoints.getById),
+    quantities: readQuantities(rawText),
+    getTerms: memoize(() => readTerms(text, has)),
+    getComplaint: memoize(() =>
+      readComplaint(
+        text.replace(CONCERN_PHRASE, ' ').replace(LOWERING_PHRASE, 'high'),
+        [
+          ...listMentionedIds(mentions, 'condition'),
+          ...GOAL_CONCEPTS.filter(has).map(({ id }) => id),
+        ].map(conditions.getById),
+        getPatient({ person, has }),
+      ),
+    ),
+  };
+}
