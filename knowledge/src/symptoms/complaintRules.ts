@@ -14,6 +14,7 @@ export interface ComplaintRule {
 }
 
 const isMidlife = ({ ageYears = 0 }: Subject): boolean => ageYears >= 40 && ageYears < 60;
+const isNearFifty = ({ ageYears = 0 }: Subject): boolean => ageYears >= 45 && ageYears < 60;
 const isPregnant = ({ cautions }: Subject): boolean => cautions.includes('pregnancy');
 
 function createRule(
@@ -50,6 +51,11 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
     'forehead-headache facial-pain sinus-pain foul-nasal-discharge',
   ),
   createRule('sinusitis', THICK_NASAL_MUCUS, 2, 'poor-smell long-standing'),
+  createRule('sinusitis hay-fever', 'runny-nose', 1, 'long-standing'),
+  createRule('sinusitis', 'runny-nose poor-smell', 0.5, 'poor-smell runny-nose'),
+  createRule(COLDS, 'blocked-nose runny-nose sneezing', 1.8, 'chills'),
+  createRule('sinusitis', 'forehead-headache facial-pain poor-smell', 2, THICK_NASAL_MUCUS),
+  createRule('chronic-rhinitis', 'blocked-nose', 1, 'long-standing alternating-blocked-nose'),
   createRule('hay-fever', 'blocked-nose runny-nose', 0, 'itchy-nose itchy-eyes nasal-allergy'),
   createRule(
     'menopause',
@@ -66,6 +72,7 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
     'irregular-periods absent-periods',
     isMidlife,
   ),
+  createRule('menopause', 'irregular-periods', 1.2, undefined, isNearFifty),
   createRule('menopause', 'menopause', 3),
   createRule('period-pain', 'period-pain', 1),
   createRule('period-pain', 'abdominal-pain', 1, 'period-pain'),
@@ -82,11 +89,17 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
     'urgent-stools undigested-food-stools frothy-stools',
     -0.5,
   ),
-  createRule('diarrhoea child-diarrhoea', 'abdominal-pain stomach-pain vomiting', 0.7, 'diarrhoea'),
+  createRule(
+    'diarrhoea child-diarrhoea',
+    'abdominal-pain stomach-pain vomiting',
+    0.7,
+    'diarrhoea urgent-stools',
+  ),
   createRule('stomach-pain', 'stomach-fullness bloating abdominal-pain', 0.3, 'stomach-pain'),
   createRule('low-mood', 'tearful mood-swings', -0.3),
   createRule('low-mood', 'lump-in-throat irritable stressed anxiety', 0.7, 'low-mood'),
   createRule('insomnia', 'many-dreams', 0.5, 'insomnia'),
+
   createRule('insomnia child-restless-sleep', 'wakes-startled unrefreshing-sleep', -1),
   createRule('anxiety', 'overthinking easily-startled restless', -2.5),
   createRule('tinnitus', 'hearing-loss', -0.5),
@@ -106,4 +119,5 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
 /** These are usually background or accompanying signs, even when mentioned first. */
 export const BACKGROUND_COMPLAINT_IDS = createWordSet(`after-illness after-childbirth stressed
   irritable fatigue overweight high-blood-pressure high-blood-sugar high-cholesterol sweating phlegm
-  worse-before-period cold-limbs dry-skin sprain dizzy-on-standing foggy-head flatulence`);
+  worse-before-period cold-limbs dry-skin sprain dizzy-on-standing foggy-head flatulence
+  one-sided-headache`);

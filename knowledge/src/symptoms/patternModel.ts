@@ -19,11 +19,11 @@ const COMPLAINT_RATE = 0.6;
 const KEY_RATE = 0.7;
 const OTHER_RATE = 0.4;
 const TONGUE_RATE = 0.55;
-const BASE_RATE = 0.008;
+const BASE_RATE = 0.012;
 /** The shares of a rate that pass to a pattern from related signs and related patterns. */
-const SIMILAR_SYMPTOM_SHARE = 0.4;
+const SIMILAR_SYMPTOM_SHARE = 0.35;
 const NARROWER_SYMPTOM_SHARE = 0.12;
-const NEIGHBOUR_SHARE = 0.4;
+const NEIGHBOUR_SHARE = 0.35;
 const THERMAL_SHARE = 0.15;
 const CONTRADICTION_FACTOR = 0.4;
 const NEIGHBOUR_COUNT = 14;

@@ -27,11 +27,14 @@ const IMPLIED_WEIGHT = 0.4;
 /** Similar signs ("tired", "weak") tend to come together, so each adds less than a new sign. */
 const REDUNDANCY_DISCOUNT = 0.2;
 /** Log odds lost for each step down a condition's list of patterns, commonest first. */
-const RARITY_PENALTY = 0.08;
+const RARITY_PENALTY = 0.2;
 /** Signs are not independent, so their summed log likelihood is scaled down. */
 const EVIDENCE_SCALE = 0.65;
 /** How much the fit of the signs counts, beside the complaint, in choosing the condition. */
-const CONDITION_FIT_SCALE = 0.4;
+const CONDITION_FIT_SCALE = 0.5;
+
+/** Favours the general, fully differentiated condition, which has the most patterns. */
+const GENERALITY_SCALE = 1.6;
 
 function collectEvidence(findings: readonly Finding[]): Evidence[] {
   const presentIds = new Set(
@@ -92,8 +95,9 @@ export function rankConditions(findings: readonly Finding[], subject: Subject): 
     .slice(0, MAX_CONDITION_COUNT)
     .map(([condition, complaintScore]) => {
       const { patterns, fit } = rankPatterns(condition, evidence);
-      // The pattern count favours the general, fully differentiated condition.
-      const score = complaintScore + CONDITION_FIT_SCALE * fit + Math.log(patterns.length);
+
+      const score =
+        complaintScore + CONDITION_FIT_SCALE * fit + GENERALITY_SCALE * Math.log(patterns.length);
       return { condition, patterns, score };
     });
   const totalScore = getLogSumExp(scored.map(({ score }) => score));

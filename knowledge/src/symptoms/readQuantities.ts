@@ -50,7 +50,7 @@ const RULES: readonly QuantityRule[] = [
   {
     context: /hour|day|week|month|year/,
     pattern:
-      /\b(?:for|past|started|began) (?:(?:the|last|past|over|about|nearly|almost|more|than|around) )*(\d+|half a|a few|few|several|many|a)? ?(hour|day|week|month|year)s?\b(?![ -]old| after| before)/,
+      /\b(?:for|past|lasted|started|began) (?:(?:the|last|past|over|about|nearly|almost|more|than|around) )*(\d+|half a|a few|few|several|many|a)? ?(hour|day|week|month|year)s?\b(?![ -]old| after| before)/,
     getSymptomId: (amount, unit) => classifyDuration(countDays(amount, unit)),
   },
   {
@@ -60,12 +60,12 @@ const RULES: readonly QuantityRule[] = [
     getSymptomId: (amount, unit) => classifyCycle(countDays(amount, unit)),
   },
   {
-    context: /stool|bowel|poo/,
+    context: /stool|bowel|poo\b|poop|pooed|toilet|only go/,
     pattern: /\b(?:every|once in|pooped in|pooed in) ([2-9])(?:(?: to | or |[-–])\d+)? days/,
     getSymptomId: () => 'days-between-stools',
   },
   {
-    context: /stool|bowel|poo/,
+    context: /stool|bowel|poos?\b|poop/,
     pattern: /\b([3-9]|1\d) times a day/,
     getSymptomId: () => 'diarrhoea',
   },

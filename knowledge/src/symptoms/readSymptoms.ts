@@ -48,15 +48,13 @@ export function readSymptoms(text: string): Finding[] {
   const phraseFindings = sortDescending(matches, (match) => -getPosition(match)).flatMap((match) =>
     createFindings(terms, match),
   );
-  const quantityFindings = text
-    .split(SENTENCE_BOUNDARY)
-    .flatMap((sentence, sentenceIndex) =>
-      readQuantities(sentence).map((symptomId): Finding => ({
-        symptomId,
-        isPresent: true,
-        sentenceIndex,
-      })),
-    );
+  const quantityFindings = text.split(SENTENCE_BOUNDARY).flatMap((sentence, sentenceIndex) =>
+    readQuantities(sentence).map((symptomId): Finding => ({
+      symptomId,
+      isPresent: true,
+      sentenceIndex,
+    })),
+  );
   const findings = sortDescending(
     [...phraseFindings, ...quantityFindings],
     ({ sentenceIndex = 0 }) => -sentenceIndex,

@@ -14,7 +14,7 @@ interface Cue extends Pick<ComplaintRule, 'companionIds' | 'appliesTo' | 'score'
 
 // All in log odds.
 const MAIN_COMPLAINT_BONUS = 9;
-const LATER_MENTION_PENALTY = 1.6;
+const LATER_MENTION_PENALTY = 1.3;
 const LATER_SENTENCE_PENALTY = 3.5;
 const SECONDARY_COMPLAINT_PENALTY = 0.5;
 const BACKGROUND_PENALTY = 3;

@@ -10,7 +10,7 @@ const CIRCUMSTANCE_GROUPS = createWordSet('better worse cause thirst');
 const MAX_CIRCUMSTANCE_GAP = 2;
 
 /** These hold even inside a longer match: "dull headache", "diarrhoea after eating". */
-const NESTABLE_SYMPTOM_IDS = createWordSet(`headache diarrhoea constipation dizziness cough thirst
+const NESTABLE_SYMPTOM_IDS = createWordSet(`headache diarrhoea constipation dizziness cough
   fever dry-mouth dry-throat palpitations vomiting belching period-clots loose-stools
   sneezing abdominal-pain low-back-pain sore-throat flatulence piles eczema chills cold-limbs`);
 
@@ -77,6 +77,8 @@ export function selectMatches(
     const subjectIndexes = indexes.filter(isSubject);
     if (subjectIndexes.length === 0) return false;
     const subjectIndex = Math.min(...subjectIndexes);
+    // "My head is heavy, I sweat" lists two subjects and is no sweaty head.
+    if (subjectIndexes.length === indexes.length) return true;
     const isInSegment = (term?: Term): boolean =>
       term?.segmentIndex === terms[subjectIndex].segmentIndex;
     const outsideIndexes = indexes.filter((index) => !isInSegment(terms[index]));

@@ -35,9 +35,14 @@ export const STOP_WORDS = createWordSet(`a an the i me my myself he him his hims
 const ILLNESS_FOLLOWERS = createWordSet(`since after last yesterday today again coming two three
   four five six several going not`);
 
+/** "A cold, heavy feeling" is no illness. */
+const COLD_CO_ADJECTIVES = createWordSet(
+  'heavy damp wet dull tight dragging aching clammy numb cramping gripping windy rainy sore stiff',
+);
+
 /** Stemming would merge these with a different sign: "sores" with "sore", "tonsillitis" with "tonsil". */
 const UNSTEMMED_WORD =
-  /^(likes|sores|stuff|overate|overeat\w*|fainting|fainted|marked|spotting|lightly|\w+itis)$/;
+  /^(likes|sores|stuff|winded|overate|overeat\w*|fainting|fainted|marked|spotting|lightly|\w+itis)$/;
 
 function getStem(word: string, stem = stemWord(word)): string {
   return UNSTEMMED_WORD.test(word) ? word : stem;
@@ -69,8 +74,8 @@ function isCommonCold(tokens: readonly Token[], index: number): boolean {
     return false;
   }
   const next: Token | undefined = tokens[index + 1];
+  if (next?.clauseIndex !== tokens[index].clauseIndex) return !COLD_CO_ADJECTIVES.has(next?.word);
   return (
-    next?.clauseIndex !== tokens[index].clauseIndex ||
     /^\d/.test(next.word) ||
     [STOP_WORDS, SEGMENT_BOUNDARIES, ILLNESS_FOLLOWERS].some((words) => words.has(next.word))
   );

@@ -17,7 +17,9 @@ export interface Question {
 export const MAX_CHIP_COUNT = MAX_CHOICE_COUNT - 2;
 
 /** Read when typed, but not offered: as chips they would raise the urgent-care banner. */
-export const UNOFFERED_IDS = createWordSet(`chest-pain`);
+export const UNOFFERED_IDS = createWordSet(
+  'chest-pain chest-pain-to-back facial-droop fainting black-stools',
+);
 
 const FEMALE_ONLY = createWordSet(
   'periods pregnancy better-passing-clots better-once-period-starts worse-during-period polycystic-ovaries endometriosis excess-hair',

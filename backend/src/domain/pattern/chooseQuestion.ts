@@ -10,7 +10,7 @@ import {
 } from './chips';
 import type { Hypothesis } from './hypotheses';
 import type { Transcript } from './readTranscript';
-import { MIXED_WORDINGS, TOPICS, type Wording } from './topics';
+import { MIXED_WORDINGS, TOPICS, UNMIXED_GROUP_IDS, type Wording } from './topics';
 
 interface Chip {
   id: string;
@@ -72,7 +72,9 @@ export function chooseQuestion(
   });
   const mixedOptions = MIXED_WORDINGS.map((wording) => ({
     text: getText(wording),
-    chips: rankedChips.slice(0, MAX_CHIP_COUNT),
+    chips: rankedChips
+      .filter(({ group }) => !UNMIXED_GROUP_IDS.includes(group))
+      .slice(0, MAX_CHIP_COUNT),
     discount: MIXED_QUESTION_DISCOUNT,
   }));
   const options = [...topicOptions, ...mixedOptions].filter(

@@ -5,7 +5,7 @@ import { memoize } from '@fragrant-path/knowledge/memoize';
 import { getPresentIds, type Finding } from '@fragrant-path/knowledge/symptoms/findings';
 import { readSubject, type Subject } from '@fragrant-path/knowledge/symptoms/readSubject';
 import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
-import { getExcludedIds } from '@fragrant-path/knowledge/symptoms/relations';
+import { getExcludedIds, getSimilarIds } from '@fragrant-path/knowledge/symptoms/relations';
 import { scoreComplaints } from '@fragrant-path/knowledge/symptoms/scoreComplaints';
 
 export interface Transcript {
@@ -117,7 +117,11 @@ export function readTranscript(
     statedFindings,
     unselectedFindings: turns
       .flatMap(({ choiceIds, isExhaustive }) => (isExhaustive ? choiceIds : []))
-      .filter((id) => !findings.has(id) && !presentIds.has(id))
+      .filter(
+        (id) =>
+          !findings.has(id) &&
+          ![id, ...getSimilarIds(id)].some((otherId) => presentIds.has(otherId)),
+      )
       .map((symptomId) => ({ symptomId, isPresent: false, weight: UNSELECTED_WEIGHT })),
     subject,
     offeredIds: new Set(questions.flatMap(({ choices = [] }) => findSymptomIds(choices))),

@@ -68,6 +68,9 @@ export const TOPICS: readonly Topic[] = [
   },
 ];
 
+/** The tongue needs a mirror, and "Came on suddenly" beside another sign reads as a red flag. */
+export const UNMIXED_GROUP_IDS: readonly string[] = ['tongue-body', 'tongue-coating', 'timing'];
+
 /** For the signs that best separate the remaining patterns, whatever their groups. Used in order. */
 export const MIXED_WORDINGS: readonly Wording[] = [
   {
