@@ -45,7 +45,12 @@ export const generalAnswerSchema = conceptSchema.extend({
   refs: z.array(textSchema).optional(),
   /** Who must not use the method. `subject` completes "… is not for". */
   restriction: z
-    .strictObject({ subject: textSchema, minAgeYears: z.number(), avoid: z.array(cautionSchema) })
+    .strictObject({
+      subject: textSchema,
+      reason: textSchema.optional(),
+      minAgeYears: z.number(),
+      avoid: z.array(cautionSchema),
+    })
     .optional(),
   /** True when a complaint in the same question also gets its oils and points. */
   allowsRemedy: z.boolean().optional(),

@@ -22,6 +22,8 @@ import { warnOfOils } from './oilSafety';
 import { getAcupressureProfile, listDoctorAdvice, listSharedAcupoints } from './remedy';
 
 const MAX_ACUPOINT_COUNT = 3;
+const POINT_CODE =
+  /\b(?:lu|li|st|sp|ht|si|bl|ub|ki|kd|pc|te|sj|gb|lr|lv|gv|du|cv|ren)[ -]?\d{1,3}\b/i;
 const MAX_CHANNEL_ACUPOINT_COUNT = 10;
 const PRESSING_ADVICE =
   'Press each with a fingertip in small circles for a minute or two, once or twice a day. Aim for a dull ache, never sharp pain.';
@@ -46,8 +48,13 @@ function describeUses({ uses }: Acupoint): string {
   return `It is traditionally used for ${uses.map(uncapitalize).join('; ')}.`;
 }
 
+function describeSchool({ school, channel }: Acupoint): string {
+  if (school === 'dong') return 'one of Master Dong’s (Tung’s) points';
+  return channel === 'extra' ? 'an extra point' : `${formatMeridian(channel)} channel`;
+}
+
 function describeInFull(acupoint: Acupoint, { has }: Question): ParagraphInput[] {
-  const name = `${formatAcupointName(acupoint)} (${acupoint.englishName})`;
+  const name = `${formatAcupointName(acupoint)} (${acupoint.chineseName}, “${acupoint.englishName}”, ${describeSchool(acupoint)})`;
   const finding = `To find it, ${uncapitalize(joinSentences(...acupoint.findingSteps))}`;
   const cautions = joinSentences(...acupoint.cautions);
   const allCautions = joinSentences(
@@ -134,6 +141,8 @@ function suggestForComplaint(
         describePressureCautions({ ...question, person: { ...question.person, profile } }),
       ),
       ...points.map((point) => describeBriefly(point)),
+      dongPoints.length > 0 &&
+        'Dong’s points are usually pressed on the side opposite the pain, while you gently move the sore area.',
       explainCun(points),
       doctorAdvice,
       medicineNote && 'Keep taking any prescribed medicine.',
@@ -164,7 +173,7 @@ export function answerNamedAcupoints(question: Question): Answer | undefined {
     reason &&
       profile.cautions.includes('pregnancy') &&
       'Tradition holds that firm pressure there may encourage labour, so avoid it at every stage. If you have pressed it already, simply stop, and tell your midwife if you are worried.',
-    !reason &&
+    suitable.length > 0 &&
       isYesNo &&
       circumstances &&
       `${formatAcupoints(suitable)} ${getCopula(suitable)} not ruled out ${circumstances}.`,
@@ -184,6 +193,11 @@ export function answerNamedAcupoints(question: Question): Answer | undefined {
     {
       paragraphs: [
         verdict,
+        has('comparison') &&
+          !question.isAboutSuggestions &&
+          (named.length === 1
+            ? `Books abbreviate and spell points differently, and I read that as one and the same point, ${formatAcupoints(named)}.`
+            : `${formatAcupoints(named)} are listed as different points.`),
         has('oil-word') &&
           suitable.length > 0 &&
           'Points are pressed with dry fingers, since oil makes them slide. Massage a diluted blend in separately, chosen for the complaint.',
@@ -271,6 +285,13 @@ function describeAcupressure(question: Question): Answer | undefined {
 /** Answers a question about points that names none. */
 export function answerAcupointChoice(question: Question): Answer | undefined {
   const { has } = question;
+  const [unknownCode] = POINT_CODE.exec(question.text) ?? [];
+  if (unknownCode && (has('location') || has('acupoints')))
+    return {
+      paragraphs: [
+        `I have no point ${unknownCode.toUpperCase()}. Either the code is mistyped, or it is not among the points that this guide covers, and I won’t guess a location.`,
+      ],
+    };
   if (!has('acupoints') && !has('pressing')) return undefined;
   if (has('oil-word') && question.getComplaint()) return undefined;
   if (getAcupressureProfile(question).ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;

@@ -3,6 +3,8 @@ import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
 import { getMaxDilutionPct, MAX_DILUTION_PCT } from '@fragrant-path/knowledge/recipes/limits';
 import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
+import { isSuitable } from '@fragrant-path/knowledge/recipes/screening';
+import type { Plan } from '@fragrant-path/knowledge/schemas/plan';
 import { citeRecords } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { GROUP_ADVICE } from '../content';
@@ -27,7 +29,12 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
-import { describeExclusions, describeHealthConflicts, listRestrictions } from './oilSafety';
+import {
+  assessOils,
+  describeExclusions,
+  describeHealthConflicts,
+  listRestrictions,
+} from './oilSafety';
 import {
   addAssumedCautions,
   buildRemedy,
@@ -38,6 +45,7 @@ import {
   listSharedAcupoints,
   listSuitableOils,
   sortByFrequency,
+  summarizeRemedy,
 } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
@@ -51,7 +59,8 @@ function describeScreening(person: Person): string {
   return joinSentences(
     circumstances &&
       `I have kept to what can be used ${circumstances}${maxPct < MAX_DILUTION_PCT ? `, at no more than ${maxPct}%` : ''}.`,
-    hasCaution(person, 'pregnancy') && 'Ask your midwife first.',
+    hasCaution(person, 'pregnancy') &&
+      'Ask your midwife first, and avoid pressing LI4, SP6 and any point on the belly or lower back.',
     hasCaution(person, 'anticoagulants') &&
       'Press lightly, as you may bruise, and tell your pharmacist what you use.',
     person.ageGroup !== 'adult' && maxPct < MAX_DILUTION_PCT && 'Keep it away from a child’s face.',
@@ -62,6 +71,13 @@ function describeScreening(person: Person): string {
       !hasCaution(person, 'anticoagulants') &&
       'Check with your pharmacist or doctor first.',
   );
+}
+
+function describeLeftOutOils({ leftOut }: Plan, { profile }: Person): string | false {
+  const oils = leftOut
+    .flatMap(({ id }) => singleOils.findById(id) ?? [])
+    .filter((oil) => !isSuitable(oil, profile));
+  return oils.length > 0 && `Avoid ${formatOils(oils)}, which the usual recipe has.`;
 }
 
 function describeOtherPatterns({ condition, patterns }: Complaint, person: Person): string {
@@ -131,7 +147,7 @@ export function describeComplaint(
     signIds,
   } = complaint;
   const person = addAssumedCautions(question.person, condition);
-  const { oils, oilPhrase, healthWarning } = buildRemedy(pattern, condition, person);
+  const { plan, oils, oilPhrase, healthWarning } = buildRemedy(pattern, condition, person);
   const points = listSharedAcupoints([pattern], person.profile).slice(0, MAX_ACUPOINT_COUNT);
   const isForParent =
     person.stated === question.person.stated && getPatient(question).ageYears === undefined;
@@ -149,6 +165,7 @@ export function describeComplaint(
         describeScreening(person),
       ),
       healthWarning,
+      markOptional(describeLeftOutOils(plan, person)),
       markOptional(describeOtherPatterns(complaint, person)),
       ...listDoctorAdvice(condition, question.person),
       askForAge(person) && isForParent
@@ -237,11 +254,15 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
 
   const person = addAssumedCautions(question.person, condition);
   const usable = oils.filter((oil) => canSuggestOil(oil, person));
+  if (!oils.some((oil) => isSuitable(oil, person.profile))) {
+    const remedy = summarizeRemedy(complaint, { ...question, person });
+    return mergeAnswers(assessOils({ ...question, person }, !remedy), remedy, {
+      paragraphs: [markOptional(condition.seeDoctor[0])],
+    });
+  }
   const asksPermission = isYesNoQuestion(question);
-  const exclusions = describeExclusions(oils, person);
   const verdict = joinSentences(
-    exclusions && usable.length === 0 && asksPermission && 'No.',
-    exclusions,
+    describeExclusions(oils, person),
     describeHealthConflicts(oils, person),
   );
   const [match] = patterns.flatMap((pattern) =>

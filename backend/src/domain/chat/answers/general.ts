@@ -1,5 +1,6 @@
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { findExclusionReason, isSuitable } from '@fragrant-path/knowledge/recipes/screening';
+import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { citeRecords, citeRefs } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { GROUP_ADVICE, METHOD_ANSWERS, REFUSALS, SMALL_TALK, TOPIC_ANSWERS } from '../content';
@@ -73,7 +74,6 @@ function findRestrictionAnswer(
     !isBackgroundCondition(complaint.condition) &&
     summarizeRemedy(complaint, question);
   const caution = restriction.avoid.find((avoided) => person.profile.cautions.includes(avoided));
-  const isOilMethod = METHOD_ANSWERS.some((method) => method.restriction === restriction);
   const childAdvice = person.ageGroup === 'infant' ? GROUP_ADVICE.infant : GROUP_ADVICE.child;
   return mergeAnswers(
     {
@@ -83,9 +83,7 @@ function findRestrictionAnswer(
           `${restriction.subject} is ${uncapitalize(reason)}`,
           describeExclusions(oils, person),
         ),
-        isOilMethod
-          ? markOptional(caution ? GROUP_ADVICE[caution] : childAdvice)
-          : 'Light stroking with the flat of the hand is a gentler choice. Ask your doctor or midwife before anything firmer.',
+        restriction.reason ?? markOptional(caution ? GROUP_ADVICE[caution] : childAdvice),
         askForAge(person),
       ],
       citations: [...citeRecords('oil', oils), ...citeRefs(...refs)],
@@ -147,7 +145,14 @@ export function answerSmallTalk({ has }: Question): Answer | undefined {
 }
 
 /** The reply to a question that no rule answers. */
-export function answerUnknown({ has, person }: Question): Answer {
+export function answerUnknown({ has, person, text }: Question): Answer {
+  if (!has('oil-word') && readSymptoms(text).filter(({ isPresent }) => isPresent).length > 1) {
+    return {
+      paragraphs: [
+        'I can’t tell from that what the main complaint is. Tell me where the trouble is and how it feels, or let Find My Pattern ask you. If it is new, severe or getting worse, see a doctor.',
+      ],
+    };
+  }
   if (!has('unlisted-oil') && (has('anaphor') || has('substitute') || has('more'))) {
     return {
       paragraphs: [
@@ -170,7 +175,7 @@ export function answerUnknown({ has, person }: Question): Answer {
   }
   return {
     paragraphs: [
-      'I don’t know. This guide has no record of that, and I found no source on it among the papers I can cite, so I won’t guess.',
+      'I don’t know. This guide to essential oils, acupressure and Chinese medicine has no record of that, and I found no source on it among the papers I can cite, so I won’t guess.',
       has('unlisted-oil')
         ? 'Without its limits I can’t say that an oil is safe. If it has another name, or a Latin name on the label, try me with that, or ask a pharmacist.'
         : 'For a health problem, a doctor or pharmacist is the person to ask. If there is a particular symptom, such as poor sleep or aching joints, describe it and I’ll look again.',

@@ -10,12 +10,13 @@ import {
   describeCircumstances,
   findHealthPrecautions,
   hasCaution,
+  hasSensitiveSkin,
   isElderly,
   type Person,
 } from '../reading/person';
 import type { Question } from '../reading/question';
 import { formatOils, joinSentences } from '../wording';
-import { listEverydayOils } from './oilSafety';
+import { listEverydayOils } from './alternatives';
 
 const MAX_SUGGESTED_OIL_COUNT = 8;
 /** Widely sold oils outside the free set, which a list of oils to avoid must not omit. */
@@ -57,7 +58,7 @@ export function listOilsFor(person: Person): Answer {
       findHealthPrecautions(oil, person).length > 0,
   );
   const suggested =
-    isScreened || person.getHealthTopics().every(({ id }) => id === 'sensitive-skin')
+    isScreened || hasSensitiveSkin(person)
       ? listEverydayOils(person).slice(0, MAX_SUGGESTED_OIL_COUNT)
       : [];
   const suggestionLead = hasCaution(person, 'pets')

@@ -18,7 +18,7 @@ import {
 } from '../wording';
 import { warnOfOils } from './oilSafety';
 import { addAssumedCautions } from './remedy';
-import { isSceptical, selectPapers, type PaperQuery } from './selectPapers';
+import { isSceptical, MAX_PAPER_COUNT, selectPapers, type PaperQuery } from './selectPapers';
 
 const KIND_LABELS: Record<Paper['kind'], string> = {
   'systematic-review': 'systematic review',
@@ -48,7 +48,7 @@ function summarizeOutcomes(papers: readonly Paper[]): string {
   const hasOutcome = (outcome: Paper['outcome']): boolean =>
     papers.some((paper) => paper.outcome === outcome);
   if (hasOutcome('favourable')) {
-    if (papers.some(isSceptical)) return 'is mixed';
+    if (papers.some(isSceptical)) return 'is mixed and limited';
     return papers.every(({ isIndirect }) => isIndirect)
       ? 'is only indirect'
       : 'is encouraging, but limited';
@@ -131,7 +131,12 @@ function describeLiterature(question: Question): Answer | undefined {
         }
       : broadQuery,
   );
-  const papers = exactPapers.length === 0 && purpose ? selectPapers(broadQuery) : exactPapers;
+  // One or two papers on an oil mean little without the reviews of the wider question.
+  const widerPapers = exactPapers.length <= 2 && purpose ? selectPapers(broadQuery) : [];
+  const context = widerPapers.filter(
+    ({ kind }) => kind === 'systematic-review' || exactPapers.length === 0,
+  );
+  const papers = removeDuplicates([...exactPapers, ...context]).slice(0, MAX_PAPER_COUNT);
   const lead =
     exactPapers.length > 0
       ? `The evidence I have on ${subject} ${summarizeOutcomes(papers)}.`

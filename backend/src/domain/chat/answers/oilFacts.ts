@@ -1,5 +1,6 @@
+import { sortDescending } from '@fragrant-path/knowledge/arrays';
 import { formatList } from '@fragrant-path/knowledge/formatting';
-import { singleOils } from '@fragrant-path/knowledge/library/oils';
+import { actions, singleOils } from '@fragrant-path/knowledge/library/oils';
 import { books } from '@fragrant-path/knowledge/library/sources';
 import { isSuitable, listUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
 import type { Oil, OilComponent } from '@fragrant-path/knowledge/schemas/oil';
@@ -23,6 +24,7 @@ import { describeSkinLimit, getSkinLimit } from './skinLimit';
 type DescribeFact = (oil: Oil, question: Question) => [string, ...string[]];
 
 const MAX_COMPONENT_COUNT = 5;
+const MAX_ACTION_COUNT = 3;
 
 export function describeNature({ name, nature, tastes, meridians }: Oil): string {
   return `${name} is ${nature} in nature and ${formatList(tastes)} in taste, and enters the ${formatList(meridians.map(formatMeridian))} ${meridians.length === 1 ? 'meridian' : 'meridians'}.`;
@@ -50,15 +52,32 @@ const describeComponents: DescribeFact = (oil) => {
   ];
 };
 
-const describeClassics: DescribeFact = (oil) => [
-  oil.kind === 'single'
-    ? `${oil.name}: ${oil.classicsNote}`
-    : `${oil.name} is a modern blend, so the classics describe only its ingredients.`,
-  ...oil.citations.map(
-    ({ book, heading, text }) =>
-      `${books.getById(book).title} (${books.getById(book).date}), under ${heading}: ${text}`,
-  ),
-];
+const removeSpaces = (text: string): string => text.toLowerCase().replace(/\s/g, '');
+
+const describeClassics: DescribeFact = (oil, { text }) => {
+  const askedBook = books
+    .getAll()
+    .find(({ title }) => removeSpaces(text).includes(removeSpaces(title)));
+  const citations = sortDescending(oil.citations, ({ book }) => Number(book === askedBook?.id));
+  const isInAskedBook = citations.some(
+    ({ book, relation }) => book === askedBook?.id && relation !== 'counterpart',
+  );
+  return [
+    joinSentences(
+      askedBook &&
+        !isInAskedBook &&
+        `I have no entry for ${formatOil(oil)} from the ${askedBook.title}.`,
+      oil.kind === 'single'
+        ? oil.classicsNote
+        : `${oil.name} is a modern blend, so the classics describe only its ingredients.`,
+    ),
+    ...citations.map((citation) => {
+      const { title, date } = books.getById(citation.book);
+      return `${title} (${date}), under ${citation.heading}: ${citation.text}`;
+    }),
+    'These are summaries, not quotations, and the classics describe herbs, not distilled oils.',
+  ];
+};
 
 const describeSunRisk: DescribeFact = (oil, question) =>
   oil.phototoxic
@@ -90,7 +109,7 @@ const FACTS: readonly [Intent, DescribeFact][] = [
   [
     'nature',
     (oil) => [
-      describeNature(oil),
+      joinSentences(describeNature(oil), describeActions(oil)),
       oil.kind === 'single' ? oil.propertiesBasis.text : '',
       oil.summary,
     ],
@@ -141,12 +160,23 @@ export function answerOilFacts(question: Question): Answer | undefined {
     : undefined;
 }
 
+function describeActions({ effects }: Oil): string {
+  const names = effects
+    .slice(0, MAX_ACTION_COUNT)
+    .map(({ actionId }) => uncapitalize(actions.getById(actionId).name));
+  return `In TCM terms it ${formatList(names)}.`;
+}
+
 const describeProfile: DescribeFact = (oil, question) => [
-  `${oil.name}${oil.kind === 'single' ? ` (${oil.latinName})` : ''}. ${oil.summary}`,
+  `${oil.name} (${oil.kind === 'single' ? `${oil.latinName}; ` : ''}${oil.chineseName}, ${oil.pinyin}). ${oil.summary}`,
   oil.kind === 'blend' ? describeComponents(oil, question)[0] : '',
   oil.hazardous
     ? ''
-    : joinSentences(describeNature(oil), ...oil.effects.map(({ meaning }) => meaning)),
+    : joinSentences(
+        describeNature(oil),
+        describeActions(oil),
+        ...oil.effects.map(({ meaning }) => meaning),
+      ),
   canSuggestOil(oil, question.person)
     ? joinSentences(describeSkinLimit([oil], question), describeRestrictions(oil))
     : '',
@@ -157,6 +187,9 @@ export function answerOilProfile(question: Question): Answer | undefined {
   if (oils.length === 0) return undefined;
   if (has('usage') || has('frequency')) return describeFacts(question, [describeUsage]);
   // An unrecognised request may be for an unsafe use, which a bare profile would seem to allow.
-  const caveat = !has('profile-request') && `I have nothing on exactly that. ${SAFE_ROUTES}`;
-  return mergeAnswers({ paragraphs: [caveat] }, describeFacts(question, [describeProfile]));
+  const caveat =
+    !has('profile-request') &&
+    oils.some((oil) => canSuggestOil(oil, question.person)) &&
+    SAFE_ROUTES;
+  return mergeAnswers(describeFacts(question, [describeProfile]), { paragraphs: [caveat] });
 }

@@ -23,14 +23,9 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
+import { listSharedActionIds, listSubstitutes } from './alternatives';
 import { describeNature, describeRestrictions } from './oilFacts';
-import {
-  assessOils,
-  listRestrictions,
-  listSubstitutes,
-  MAX_DETAILED_OIL_COUNT,
-  warnOfOils,
-} from './oilSafety';
+import { assessOils, listRestrictions, MAX_DETAILED_OIL_COUNT, warnOfOils } from './oilSafety';
 import { addAssumedCautions, formatKeySigns, sortByFrequency } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
@@ -62,16 +57,12 @@ function compareForComplaint(
   return `For ${uncapitalize(condition.name)}, ${verdicts.join(', while ')}.`;
 }
 
-function describeOverlap([first, ...others]: readonly Oil[]): string {
-  const shared = first.effects
-    .filter(({ actionId }) =>
-      others.every(({ effects }) => effects.some((effect) => effect.actionId === actionId)),
-    )
-    .map(({ actionId }) => uncapitalize(actions.getById(actionId).name));
-  const names = capitalize(formatOils([first, ...others]));
+function describeOverlap(oils: readonly Oil[]): string {
+  const shared = listSharedActionIds(oils).map((id) => uncapitalize(actions.getById(id).name));
+  const names = capitalize(formatOils(oils));
   return shared.length > 0
-    ? `${names} overlap: in TCM terms each ${shared.slice(0, 2).join(', and ')}.`
-    : `${names} do different jobs in TCM.`;
+    ? `${names} are different oils that overlap: in TCM terms each ${shared.slice(0, 2).join(', and ')}.`
+    : `${names} are different oils, with different jobs in TCM.`;
 }
 
 function compareOils(question: Question, lead: string): Answer {
@@ -154,7 +145,7 @@ export function answerSubstitute(question: Question): Answer | undefined {
       ),
       substitutes.length > 0 &&
         joinSentences(
-          `Each is alike in nature and traditional action${circumstances && `, and can be used ${circumstances}`}.`,
+          `Each is alike in traditional action${circumstances && ` and can be used ${circumstances}`}, but none is identical, and each has its own cautions.`,
           describeSkinLimit(substitutes, { ...question, person }),
         ),
       warnOfOils(oils, person) || askForAge(person),
@@ -217,7 +208,7 @@ export function answerPairing(question: Question): Answer | undefined {
           cooling.length > 0 &&
           `In TCM terms the warmth of ${formatOils(warming)} and the coolness of ${formatOils(cooling)} temper each other, so use more of the side you need.`,
       ),
-      markOptional(describeOverlap(oils)),
+
       `Count their drops together. ${describeSkinLimit(oils, question)}`,
       listRestrictions(oils, person),
       askForAge(person),

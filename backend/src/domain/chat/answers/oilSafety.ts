@@ -1,4 +1,4 @@
-import { groupBy, removeDuplicates, sortDescending } from '@fragrant-path/knowledge/arrays';
+import { groupBy, removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { capitalize, formatList } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getMaxDilutionPct } from '@fragrant-path/knowledge/recipes/limits';
@@ -7,7 +7,6 @@ import {
   isSuitable,
   listUnsuitableGroups,
 } from '@fragrant-path/knowledge/recipes/screening';
-import { findSubstitutes } from '@fragrant-path/knowledge/recipes/substitutes';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { Caution } from '@fragrant-path/knowledge/taxonomy';
 import { citeRecords } from '../citations';
@@ -24,12 +23,12 @@ import {
 } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
 import { formatOils, getCopula, joinSentences, uncapitalize } from '../wording';
+import { listEverydayOils, listSubstitutes, MAX_ALTERNATIVE_COUNT } from './alternatives';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
 
 export const MAX_DETAILED_OIL_COUNT = 3;
 export const SAFE_ROUTES =
   'Use an oil only in the air or diluted on unbroken skin: never by mouth, and never near the eyes.';
-const MAX_ALTERNATIVE_COUNT = 3;
 const AGE_KEYWORDS = ['child', ' age', 'baby', 'babies'];
 const CAUTION_KEYWORDS: Record<Caution, string[]> = {
   pregnancy: ['regnan'],
@@ -39,26 +38,6 @@ const CAUTION_KEYWORDS: Record<Caution, string[]> = {
   anticoagulants: ['thinner', 'clot', 'bleeding'],
   pets: ['cats', 'dogs', 'pets'],
 };
-
-/** Returns the well-known oils that suit the person, those with the fewest cautions first. */
-export function listEverydayOils(person: Person): Oil[] {
-  return singleOils
-    .getAll()
-    .filter((oil) => oil.free && !oil.phototoxic && canSuggestOil(oil, person))
-    .sort((left, right) => left.avoid.length - right.avoid.length);
-}
-
-export function listSubstitutes(oil: Oil, person: Person, excluded: readonly Oil[] = []): Oil[] {
-  const original = oil.kind === 'single' ? oil : singleOils.getById(oil.ingredients[0].oilId);
-  const closest = findSubstitutes(original, person.profile)
-    .filter((substitute) => !excluded.includes(substitute) && canSuggestOil(substitute, person))
-    .slice(0, 2 * MAX_ALTERNATIVE_COUNT);
-  // For a child or anyone with a caution, gentleness matters more than closeness.
-  const ranked = describeCircumstances(person)
-    ? sortDescending(closest, ({ avoid, free }) => 2 * Number(free) - avoid.length)
-    : closest;
-  return ranked.slice(0, MAX_ALTERNATIVE_COUNT);
-}
 
 /** Says which of `oils` the person must not use, and why. Returns "" if all are suitable. */
 export function describeExclusions(oils: readonly Oil[], { profile }: Person): string {
@@ -153,7 +132,7 @@ function describeVerdict(question: Question, suitable: readonly Oil[]): string {
       person.ageGroup === 'child' &&
       person.stated.isAgeAssumed &&
       oils.every((oil) => isSuitable({ ...oil, minAgeYears: 0 }, person.profile));
-    const refusal = dependsOnAge ? 'No, not for a young child.' : 'No.';
+    const refusal = dependsOnAge ? 'No, not for a young child.' : 'No, avoid it.';
     return `${isYesNo ? refusal : 'Best avoided.'} ${describeExclusions(oils, person)}`;
   }
   if (suitable.length < oils.length)
@@ -179,7 +158,7 @@ function describeVerdict(question: Question, suitable: readonly Oil[]): string {
 }
 
 /** Gives the verdict on the question's oils for its person, with the reasons and alternatives. */
-export function assessOils(question: Question): Answer {
+export function assessOils(question: Question, offersAlternatives = true): Answer {
   const { oils, person, has } = question;
   const citations = citeRecords('oil', oils);
   const describePrecautions = (oil: Oil): string =>
@@ -219,7 +198,10 @@ export function assessOils(question: Question): Answer {
           unsuitable.length === 0 && warnOfRelatives(usable, person),
           isGeneral && SAFE_ROUTES,
         ),
-      suitable.length === 0 && !has('for-animal') && describeAlternatives(oils[0], person),
+      suitable.length === 0 &&
+        offersAlternatives &&
+        !has('for-animal') &&
+        describeAlternatives(oils[0], person),
       ...(isGeneral
         ? [oils[0].precautions.slice(0, 3), oils[0].precautions.slice(3)].map((group) =>
             markOptional(joinSentences(...group)),

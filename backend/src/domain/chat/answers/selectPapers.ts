@@ -13,7 +13,7 @@ export interface PaperQuery {
   isAboutHarm: boolean;
 }
 
-const MAX_PAPER_COUNT = 4;
+export const MAX_PAPER_COUNT = 4;
 const KIND_SCORES: Record<Paper['kind'], number> = {
   'systematic-review': 4,
   trial: 2,

@@ -7,7 +7,7 @@ import {
   MAX_DILUTION_PCT,
 } from '@fragrant-path/knowledge/recipes/limits';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
-import { hasCaution } from '../reading/person';
+import { hasCaution, hasSensitiveSkin, isElderly } from '../reading/person';
 import type { Question } from '../reading/question';
 import { formatNumber, formatOil, formatOils, getCopula, joinSentences } from '../wording';
 
@@ -30,8 +30,8 @@ export function getSkinLimit(oils: readonly Oil[], { person, has }: Question): S
   const ageScope = maxPct === MAX_DILUTION_PCT ? 'for any blend' : childScope;
   const limits = [
     { maxPct, scope: hasCaution(person, 'pregnancy') ? 'in pregnancy' : ageScope },
-    ...(has('delicate-skin')
-      ? [{ maxPct: FACE_MAX_PCT, scope: 'for the face and sensitive skin' }]
+    ...(has('delicate-skin') || isElderly(person) || hasSensitiveSkin(person)
+      ? [{ maxPct: FACE_MAX_PCT, scope: 'for the face and delicate skin' }]
       : []),
     ...oils.map((oil) => ({ maxPct: oil.maxDermalPct, scope: `for ${formatOil(oil)}` })),
   ];

@@ -32,13 +32,13 @@ function defineTerms(terms: readonly Term[]): Answer | undefined {
 
 export function answerDefinition(question: Question): Answer | undefined {
   const { has } = question;
-  if (
-    (!has('definition') && !has('comparison')) ||
-    has('oil-list') ||
-    has('benefit') ||
-    has('safety')
-  )
-    return undefined;
+  if (has('oil-list') || has('benefit') || has('safety')) return undefined;
+  const isImplied =
+    has('theory') &&
+    !has('oil-word') &&
+    !has('food') &&
+    (listSpecificTerms(question).length > 1 || !question.getComplaint());
+  if (!has('definition') && !has('comparison') && !isImplied) return undefined;
   const terms = listSpecificTerms(question);
   if (terms.length > 0) return defineTerms(terms);
   return has('framing-definition') ? defineTerms(question.getTerms().slice(0, 1)) : undefined;

@@ -1,12 +1,12 @@
-import { sumBy } from '@fragrant-path/knowledge/arrays';
+import { groupBy } from '@fragrant-path/knowledge/arrays';
 import { conditions, isPediatric } from '@fragrant-path/knowledge/library/conditions';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { Condition, Pattern } from '@fragrant-path/knowledge/schemas/condition';
 import { drawConclusion } from '../../pattern/drawConclusion';
-import { rankHypotheses } from '../../pattern/hypotheses';
-import { readTranscript } from '../../pattern/readTranscript';
+import { rankHypotheses, type Hypothesis } from '../../pattern/hypotheses';
+import { readTranscript, type Transcript } from '../../pattern/readTranscript';
 
 export interface Complaint {
   condition: Condition;
@@ -30,6 +30,7 @@ const BACKGROUND_CONDITION_IDS = new Set([
 
 /** With this many symptoms, a named condition may be only one sign among them. */
 const MIN_CASE_FINDING_COUNT = 4;
+const MIN_SIGN_LIST_LENGTH = 3;
 
 const getAliasMatcher = memoize(() =>
   createNameMatcher(
@@ -79,6 +80,24 @@ function selectCondition(
   return candidates.find(isSeparateComplaint) ?? first;
 }
 
+function describeFit(
+  candidates: Hypothesis[],
+  transcript: Transcript,
+): Omit<Complaint, 'description'> {
+  const [best, ...others] = candidates;
+  // Chat always names the closest pattern, so the interview's confidence threshold is bypassed.
+  const { supportingSymptomIds: signIds = [] } = drawConclusion(
+    [{ ...best, probability: 1 }, ...others],
+    transcript,
+  );
+  const { condition } = best;
+  return {
+    condition,
+    signIds,
+    patterns: signIds.length > 0 ? candidates.map(({ pattern }) => pattern) : condition.patterns,
+  };
+}
+
 /** Finds the main complaint in `description`, preferring the `named` conditions, and ranks its patterns. */
 export function readComplaint(
   description: string,
@@ -90,25 +109,35 @@ export function readComplaint(
     named.map(({ complaintSymptoms }) => ({ symptomId: complaintSymptoms[0], isPresent: true })),
   );
   const transcript = { ...reading, subject: { ...patient, sex: reading.subject.sex } };
-  const hypotheses = rankHypotheses(transcript);
+  const fits = [...groupBy(rankHypotheses(transcript), ({ condition }) => condition).values()].map(
+    (candidates) => describeFit(candidates, transcript),
+  );
+  const presentIds = reading.statedFindings
+    .filter(({ isPresent }) => isPresent)
+    .map(({ symptomId }) => symptomId);
+
+  // A list of signs from several body systems asks for the one pattern that explains them all.
+  const completeFit = fits.find(({ condition, signIds }) =>
+    presentIds.every((id) => signIds.includes(id) || condition.complaintSymptoms[0] === id),
+  );
+  const isSignList =
+    presentIds.length >= MIN_SIGN_LIST_LENGTH &&
+    !fits.slice(0, 1).some(({ condition }) => isSpecialised(condition));
+  if (completeFit && isSignList && !isBackgroundCondition(completeFit.condition))
+    return { ...completeFit, description };
+
   const condition = selectCondition(
     description,
-    [...new Set(hypotheses.map((hypothesis) => hypothesis.condition))],
+    fits.map((fit) => fit.condition),
     named,
-    reading.statedFindings.length,
+    presentIds.length,
   );
   if (!condition) return undefined;
-
-  const candidates = hypotheses.filter((hypothesis) => hypothesis.condition === condition);
-  const totalProbability = sumBy(candidates, ({ probability }) => probability);
-  const { supportingSymptomIds = [] } = drawConclusion(
-    candidates.map((candidate) => ({
-      ...candidate,
-      probability: candidate.probability / totalProbability,
-    })),
-    transcript,
-  );
-  const patterns =
-    supportingSymptomIds.length > 0 ? candidates.map(({ pattern }) => pattern) : condition.patterns;
-  return { condition, patterns, signIds: supportingSymptomIds, description };
+  return {
+    condition,
+    patterns: condition.patterns,
+    signIds: [],
+    ...fits.find((fit) => fit.condition === condition),
+    description,
+  };
 }

@@ -3,9 +3,17 @@ import { oils } from '@fragrant-path/knowledge/library/oils';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
 import { extractStatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
+import type { Concept } from '@fragrant-path/knowledge/schemas/redFlag';
 import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import type { ContentType } from '@fragrant-path/knowledge/taxonomy';
-import { ACTION_CONCEPTS, METHOD_ANSWERS, PAPER_TOPICS, REFUSALS, type Intent } from '../content';
+import {
+  ACTION_CONCEPTS,
+  CONSTITUTION_CONCEPTS,
+  METHOD_ANSWERS,
+  PAPER_TOPICS,
+  REFUSALS,
+  type Intent,
+} from '../content';
 import { readComplaint } from './complaint';
 import { getPatient, listMentionedIds, type Question } from './question';
 
@@ -56,16 +64,25 @@ function inheritComplaint(question: Question, previous: Question): Question {
   return { ...question, getComplaint: () => question.getComplaint() ?? previous.getComplaint() };
 }
 
+/** Keeps the earlier complaint and terms, and whichever of `concepts` the earlier question had. */
+function inheritPurpose(
+  question: Question,
+  previous: Question,
+  concepts: readonly Concept[],
+): Question {
+  return {
+    ...inheritComplaint(question, previous),
+    has: (concept) =>
+      question.has(concept) ||
+      (concepts.some((inherited) => inherited === concept) && previous.has(concept)),
+    getTerms: () => [...question.getTerms(), ...previous.getTerms()],
+  };
+}
+
 /** For "how many drops?" or "where is that?": a new request about the earlier subject. */
 function inheritSubject(question: Question, { question: previous, answerText }: Turn): Question {
   const { has } = question;
-  const inherited: Question = {
-    ...inheritComplaint(question, previous),
-    has: (concept) =>
-      has(concept) ||
-      (PAPER_TOPICS.some((topic) => topic === concept) && has('evidence') && previous.has(concept)),
-    getTerms: () => [...question.getTerms(), ...previous.getTerms()],
-  };
+  const inherited = inheritPurpose(question, previous, has('evidence') ? PAPER_TOPICS : []);
   const isOrdinal = ORDINAL_INDEXES.some(([intent]) => has(intent));
   const isAboutAcupoint =
     has('location') ||
@@ -150,7 +167,10 @@ export function resolveFollowUp(question: Question, getPreviousTurn?: () => Turn
       { ...question, getComplaint: () => undefined },
       getPreviousTurn().question,
     );
-  if (!makesRequest && has('continuation'))
+  if (
+    !makesRequest &&
+    (has('continuation') || (!namesRecord && Object.keys(question.quantities).length > 0))
+  )
     return repeatRequest(question, getPreviousTurn().question);
 
   if (namesRecord) {
@@ -163,25 +183,25 @@ export function resolveFollowUp(question: Question, getPreviousTurn?: () => Turn
       : question;
   }
 
-  if (has('acupoints') || has('oil-list') || has('food')) {
-    if (!has('anaphor') && !has('location') && !has('pressing')) {
-      const { question: previous } = getPreviousTurn();
-      return has('same-purpose')
-        ? {
-            ...inheritComplaint(question, previous),
-            getTerms: previous.getTerms,
-            has: (concept) =>
-              has(concept) ||
-              ACTION_CONCEPTS.some((action) => action === concept && previous.has(action)),
-          }
-        : question;
-    }
+  const asksForSuggestions = has('acupoints') || has('oil-list') || has('food');
+  if (
+    asksForSuggestions &&
+    (has('same-purpose') || !has('anaphor')) &&
+    !has('location') &&
+    !has('pressing')
+  ) {
+    return has('same-purpose')
+      ? inheritPurpose(question, getPreviousTurn().question, [
+          ...ACTION_CONCEPTS,
+          ...CONSTITUTION_CONCEPTS,
+        ])
+      : question;
   }
   const hasOwnSubject =
     has('generic') || PAPER_TOPICS.some((topic) => topic.kind !== 'subject' && has(topic));
   const refersBack = question.getComplaint()
     ? has('anaphor') && (makesRequest || has('benefit'))
-    : has('anaphor') || (isDependent && !hasOwnSubject);
+    : has('anaphor') || ((isDependent || (has('pronoun') && has('request'))) && !hasOwnSubject);
   if (refersBack) return inheritSubject(question, getPreviousTurn());
   return (!has('request') && refineComplaint(question, getPreviousTurn().question)) || question;
 }

@@ -77,6 +77,10 @@ export function isElderly({ profile }: Person): boolean {
   return profile.ageYears >= ELDERLY_AGE_YEARS;
 }
 
+export function hasSensitiveSkin(person: Person): boolean {
+  return person.getHealthTopics().some(({ id }) => id === 'sensitive-skin');
+}
+
 export function canShowRecipe({ ageGroup }: Person): boolean {
   return ageGroup === 'child' || ageGroup === 'adult';
 }

@@ -5,7 +5,7 @@ import { conditions } from '@fragrant-path/knowledge/library/conditions';
 import { oils } from '@fragrant-path/knowledge/library/oils';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
-import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
+import { createNameMatcher, removeOverlaps } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { Mention } from '@fragrant-path/knowledge/mentions/types';
 import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
@@ -18,6 +18,7 @@ import { ACUPOINT_CONCEPTS, GOAL_CONCEPTS } from '../content';
 import { readComplaint, type Complaint } from './complaint';
 import type { Person } from './person';
 import { readQuantities, type Quantities } from './quantities';
+import { readTerms } from './terms';
 import { matchVocabulary, type HasConcept } from './vocabulary';
 
 /** What one question asks, and about what. */
@@ -54,9 +55,6 @@ const CONCERN_PHRASE =
 /** Whoever wants to lower their blood pressure has high blood pressure, not low. */
 const LOWERING_PHRASE =
   /\blower(?:s|ing)?(?: (?:my|your|his|her|the))?(?= (?:blood|bp|cholesterol)\b)/gi;
-/** Glossary ids that are everyday words, and so are terms only in a question about theory. */
-const EVERYDAY_TERM =
-  /^(blood|cold|heat|wind|water|wood|earth|metal|nature|pattern|phlegm|dryness|excess|deficiency|spirit|essence|liver|heart|lungs?|kidneys?|stomach|bladder|gallbladder|chief|assistant|exterior|interior)$/i;
 
 const getNameCorrector = memoize(() => {
   const records = [
@@ -69,20 +67,12 @@ const getNameCorrector = memoize(() => {
   return createTypoCorrector(splitWords(names.join(' ')));
 });
 
-/** Unlike findTermMentions, this ignores case, because users do not capitalise TCM organs. */
-const getTermMatcher = memoize(() =>
+const getPinyinMatcher = memoize(() =>
   createNameMatcher(
-    terms
+    oils
       .getAll()
-      .flatMap((term) =>
-        [
-          term.name,
-          term.id,
-          `${term.id}s`,
-          ...term.aliases,
-          ...(term.chineseName ? [term.chineseName] : []),
-        ].map((name) => ({ type: 'term' as const, id: term.id, name })),
-      ),
+      .filter(({ pinyin }) => pinyin.includes(' '))
+      .map(({ id, pinyin }) => ({ type: 'oil', id, name: pinyin })),
   ),
 );
 
@@ -109,17 +99,6 @@ export function listMentionedIds(mentions: readonly Mention[], type: ContentType
   return removeDuplicates(mentions.filter((mention) => mention.type === type).map(({ id }) => id));
 }
 
-function readTerms(rawText: string, has: HasConcept): Term[] {
-  const text = rawText.replace(
-    /\bdamp\b(?![ -](?:heat|weather|cloth))(?<!(?:cold|wind|phlegm)[ -]damp)/gi,
-    'dampness',
-  );
-  const mentions = getTermMatcher()(text).filter(
-    ({ start, end }) => has('theory') || !EVERYDAY_TERM.test(text.slice(start, end)),
-  );
-  return listMentionedIds(mentions, 'term').map(terms.getById);
-}
-
 /** A parent who asks about their own complaint is the patient, although a child's age was stated. */
 export function getPatient({ person, has }: Pick<Question, 'person' | 'has'>): StatedProfile {
   const isParent = person.ageGroup !== 'adult' && has('own-complaint') && !has('child-complaint');
@@ -133,7 +112,10 @@ export function isYesNoQuestion({ has }: Question): boolean {
 
 export function readQuestion(rawText: string, person: Person): Question {
   const correctedText = correctNames(rawText);
-  const mentions = findMentions(correctedText);
+  const mentions = removeOverlaps([
+    ...findMentions(correctedText),
+    ...getPinyinMatcher()(correctedText),
+  ]);
   const text = maskNames(correctedText, mentions);
   const has = matchVocabulary(text);
   return {
