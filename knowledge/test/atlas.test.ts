@@ -1,17 +1,25 @@
+import { spawnSync } from 'node:child_process';
 import fc from 'fast-check';
-import { getBodyDrawing } from '../src/atlas/body';
+import { getBodyDrawing, getBodyOutline } from '../src/atlas/body';
 import { bodyRegions } from '../src/atlas/bodyRegions';
 import { findRegionIdAt, getBodyZones } from '../src/atlas/bodyZones';
-import { getFigure, getThumbnailViewBox, layOutFigureLabels } from '../src/atlas/figures';
+import { getFigure, getThumbnailViewBox, getFigureLabels } from '../src/atlas/figures';
 import {
   clampBox,
   doBoxesOverlap,
+  doesSegmentCrossBox,
+  doSegmentsCross,
+  getBoundingBox,
   getDistance,
   getDistanceToBox,
   isInsidePolygon,
   PLATE_WIDTH,
 } from '../src/atlas/geometry';
-import { describeFingerWidths, describePlacement } from '../src/atlas/measurements';
+import {
+  describeFingerWidths,
+  describeFraction,
+  describePlacement,
+} from '../src/atlas/measurements';
 import { getPathPolygon } from '../src/atlas/paths';
 import {
   addMirroredDots,
@@ -21,8 +29,9 @@ import {
   placeEvenly,
   placeFrom,
 } from '../src/atlas/placements';
-import { findMarkerAt, layOutPlateMarkers, MARKER_RADIUS } from '../src/atlas/plateMarkers';
+import { findMarkerAt, getPlateMarkers, MARKER_RADIUS } from '../src/atlas/plateMarkers';
 import { plates } from '../src/atlas/plates';
+import { listSimplifiedShapes } from '../src/atlas/shapes';
 import { acupoints } from '../src/library/acupoints';
 
 const getCentre = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
@@ -88,7 +97,7 @@ describe('placements', () => {
   });
 
   test('addMirroredDots reflects in the centre line', () => {
-    expect(addMirroredDots(placeAt(elbow)).dots).toEqual([
+    expect(addMirroredDots(placeAt(elbow, 'On the elbow crease.')).dots).toEqual([
       [100, 240],
       [220, 240],
     ]);
@@ -103,6 +112,29 @@ describe('placements', () => {
     expect(describePlacement(placeAlong(scale, 3))).toBe(
       '3 cun (about 4 finger widths) from the wrist crease, a quarter of the way to the elbow crease.',
     );
+  });
+
+  test('a short ruler omits an inexact fraction', () => {
+    expect(describePlacement(placeAlong({ ...scale, cun: 13 }, 3))).toBe(
+      '3 cun (about 4 finger widths) from the wrist crease, towards the elbow crease.',
+    );
+  });
+
+  test.each([
+    [8, 16, 'halfway'],
+    [6, 16, 'just over a third of the way'],
+    [5, 12, 'just under halfway'],
+    [7, 9, 'just over three quarters of the way'],
+  ])('%d/%d reads "%s"', (part, whole, expected) => {
+    expect(describeFraction(part / whole)?.words).toBe(expected);
+  });
+
+  test('a fraction label points at the dot', () => {
+    const figure = getFigure('KI1');
+    expect(getFigureLabels(figure)[0]).toMatchObject({
+      lines: ['1/3 of the way'],
+      anchor: figure.placement.dots[0],
+    });
   });
 
   test.each([
@@ -123,6 +155,29 @@ describe('atlas coverage', () => {
     expect(unplaced.map(({ id }) => id)).toEqual([]);
   });
 
+  test('every acupoint has a sentence that locates it', () => {
+    const undescribed = acupoints
+      .getAll()
+      .filter(({ id }) => !/^[A-Z\d].+\.$/.test(describePlacement(getFigure(id).placement)));
+    expect(undescribed.map(({ id }) => id)).toEqual([]);
+  });
+
+  test('the stored label positions match the output of `npm run content:labels`', () => {
+    const scriptPath = require.resolve('../../scripts/generateLabelPositions.ts');
+    const { status } = spawnSync(process.execPath, ['--import', 'tsx', scriptPath, '--check'], {
+      stdio: 'inherit',
+    });
+    expect(status).toBe(0);
+  });
+
+  test.each([
+    ['nape', ['C7', 'T3']],
+    ['upper-back', ['C7', 'T3', 'T7']],
+    ['lower-back', ['T7', 'L4']],
+  ])('%s names the vertebrae %j', (plateId, expected) => {
+    expect(plates.getById(plateId).annotations?.map(({ label }) => label)).toEqual(expected);
+  });
+
   test('the body regions list exactly the plates that exist', () => {
     const listedIds = bodyRegions.getAll().flatMap(({ plateIds }) => plateIds);
     expect(new Set(listedIds)).toEqual(new Set(plates.getAll().map(({ id }) => id)));
@@ -131,7 +186,46 @@ describe('atlas coverage', () => {
 
 describe.each(plates.getAll())('plate $id', (plate) => {
   const acupointIds = Object.keys(plate.placements);
-  const markers = layOutPlateMarkers(plate);
+  const markers = getPlateMarkers(plate);
+  const layouts = [
+    { id: plate.id, labels: markers.map(({ label }) => label) },
+    ...acupointIds.map((id) => ({ id, labels: getFigureLabels(getFigure(id)) })),
+  ];
+
+  test('is registered under its own id', () => {
+    expect(plates.getById(plate.id)).toBe(plate);
+  });
+
+  test('has at most 12 shapes in a thumbnail', () => {
+    expect(listSimplifiedShapes(plate.layers).length).toBeLessThanOrEqual(12);
+  });
+
+  test('has no leaders that cross each other', () => {
+    const crossed = layouts.filter(({ labels }) =>
+      labels.some((first) => labels.some((second) => doSegmentsCross(first.leader, second.leader))),
+    );
+    expect(crossed.map(({ id }) => id)).toEqual([]);
+  });
+
+  test('has no leader that passes over an eye', () => {
+    const eyeBoxes = plate.layers
+      .filter(({ role }) => role === 'eye')
+      .flatMap(({ paths }) => paths.map((path) => getBoundingBox(getPathPolygon(path))));
+    const doesCrossEye = ({ anchor, leader }) =>
+      eyeBoxes.some((box) => getDistanceToBox(anchor, box) > 0 && doesSegmentCrossBox(leader, box));
+    expect(layouts.filter(({ labels }) => labels.some(doesCrossEye)).map(({ id }) => id)).toEqual(
+      [],
+    );
+  });
+
+  test('hides no landmark under a code label', () => {
+    const hidden = Object.values(plate.placements)
+      .flatMap(({ landmarks }) => landmarks)
+      .filter(({ position }) =>
+        markers.some(({ label }) => getDistanceToBox(position, label.box) === 0),
+      );
+    expect(hidden).toEqual([]);
+  });
 
   test('has the standard origin and width', () => {
     expect(plate.viewBox).toMatchObject({ x: 0, y: 0, width: PLATE_WIDTH });
@@ -181,7 +275,7 @@ describe.each(plates.getAll())('plate $id', (plate) => {
 
   test.each(acupointIds)('has no obscured label in the figure of %s', (id) => {
     const figure = getFigure(id);
-    const labels = layOutFigureLabels(figure);
+    const labels = getFigureLabels(figure);
     expect(labels.length).toBeGreaterThan(0);
     expect(
       findObscuredLabels(labels, figure.placement.dots, figure.haloRadius, plate.viewBox),
@@ -210,6 +304,28 @@ describe('body map', () => {
       }),
       { seed: 1 },
     );
+  });
+
+  test.each(['front', 'back'])('each %s label is level with its region', (side) => {
+    for (const { regionId, label } of getBodyZones(side)) {
+      expect(findRegionIdAt(side, [label.anchor[0], getCentre(label.box)[1]])).toBe(regionId);
+    }
+  });
+
+  test.each(['front', 'back'])('no %s label covers the body', (side) => {
+    const outline = getPathPolygon(getBodyOutline());
+    const covering = getBodyZones(side).filter(({ label }) =>
+      outline.some((vertex) => getDistanceToBox(vertex, label.box) === 0),
+    );
+    expect(covering.map(({ regionId }) => regionId)).toEqual([]);
+  });
+
+  test.each([
+    ['front', [160, 274], 'lower-abdomen'],
+    ['back', [146, 274], 'hip'],
+    ['front', [104, 235], 'elbow'],
+  ])('a %s tap at %j selects %s', (side, position, expected) => {
+    expect(findRegionIdAt(side, position)).toBe(expected);
   });
 
   test('a tap far from the body selects nothing', () => {

@@ -1,6 +1,14 @@
 import { acupoints } from '../library/acupoints';
 import { clamp, clampBox, createSquare, getDistance, interpolate } from './geometry';
-import { layOutLabels, wrapLabel, type Label, type LabelRequest } from './labels';
+import {
+  getAnnotationBoxes,
+  positionLabels,
+  type Label,
+  type LabelRequest,
+  type LayoutInput,
+} from './labelBoxes';
+import { LABEL_POSITIONS } from './labelPositions';
+import { wrapLabel } from './labels';
 import { capitalize, describePlacement } from './measurements';
 import { getCunLength } from './placements';
 import { plates } from './plates';
@@ -11,6 +19,7 @@ const HALO_RADIUS_RANGE = [9, 16] as const;
 const MARK_RADIUS = 4;
 
 export interface Figure {
+  acupointId: string;
   plate: Plate;
   placement: Placement;
   haloRadius: number;
@@ -20,6 +29,7 @@ export function getFigure(acupointId: string): Figure {
   const plate = plates.getById(acupoints.getById(acupointId).imageRef);
   const cunLength = getCunLength(Object.values(plate.scales)[0]);
   return {
+    acupointId,
     plate,
     placement: plate.placements[acupointId],
     haloRadius: clamp(cunLength * FINGERTIP_RADIUS_CUN, ...HALO_RADIUS_RANGE),
@@ -46,20 +56,12 @@ function sampleRuler({ start, end }: Ruler): Point[] {
   return Array.from({ length: count + 1 }, (_, index) => interpolate(start, end, index / count));
 }
 
-/** The middle of the ruler, or its first quarter where a dot covers the middle. */
-function getRulerAnchor({ start, end }: Ruler, dots: Point[]): Point {
-  const middle = interpolate(start, end, 0.5);
-  const isCovered = dots.some((dot) => getDistance(dot, middle) < MARK_RADIUS);
-  return isCovered ? interpolate(start, end, 0.25) : middle;
-}
-
-export function layOutFigureLabels({ plate, placement, haloRadius }: Figure): Label[] {
-  const { dots, landmarks, rulers } = placement;
+function listLabelRequests({ landmarks, rulers }: Placement): LabelRequest[] {
   const rulerRequests = rulers.map<LabelRequest>((ruler, index) => ({
     id: `ruler-${index}`,
     kind: 'ruler',
     lines: ruler.labelLines,
-    anchor: getRulerAnchor(ruler, dots),
+    anchor: ruler.labelAnchor ?? interpolate(ruler.start, ruler.end, 0.5),
   }));
   const landmarkRequests = landmarks.map<LabelRequest>(({ label, position }, index) => ({
     id: `landmark-${index}`,
@@ -67,10 +69,20 @@ export function layOutFigureLabels({ plate, placement, haloRadius }: Figure): La
     lines: wrapLabel(capitalize(label)),
     anchor: position,
   }));
+  return [...rulerRequests, ...landmarkRequests];
+}
+
+export function createFigureLayoutInput({ plate, placement, haloRadius }: Figure): LayoutInput {
+  const { dots, landmarks, rulers } = placement;
   const marks = [...landmarks.map(({ position }) => position), ...rulers.flatMap(sampleRuler)];
   const obstacles = [
     ...dots.map((dot) => createSquare(dot, haloRadius)),
     ...marks.map((mark) => createSquare(mark, MARK_RADIUS)),
+    ...getAnnotationBoxes(plate),
   ];
-  return layOutLabels([...rulerRequests, ...landmarkRequests], obstacles, plate);
+  return { requests: listLabelRequests(placement), obstacles, drawing: plate };
+}
+
+export function getFigureLabels({ acupointId, placement }: Figure): Label[] {
+  return positionLabels(listLabelRequests(placement), LABEL_POSITIONS[acupointId]);
 }

@@ -36,8 +36,8 @@ export function movePoint(point: Point, direction: Point, distance: number): Poi
 }
 
 /** Reflects a point in the plate's vertical centre line. */
-export function mirrorPoint([x, y]: Point): Point {
-  return [PLATE_WIDTH - x, y];
+export function mirrorPoint(point: Point): Point {
+  return [PLATE_WIDTH - point[0], point[1]];
 }
 
 /** Scales and rotates (clockwise) about `origin`, then moves `origin` to `target`. */
@@ -92,10 +92,12 @@ export interface Segment {
   end: Point;
 }
 
-function areOnOppositeSides({ start, end }: Segment, first: Point, second: Point): boolean {
-  const getCrossProduct = ([x, y]: Point): number =>
-    (end[0] - start[0]) * (y - start[1]) - (end[1] - start[1]) * (x - start[0]);
-  return getCrossProduct(first) * getCrossProduct(second) < 0;
+function getCrossProduct({ start, end }: Segment, point: Point): number {
+  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+}
+
+function areOnOppositeSides(segment: Segment, first: Point, second: Point): boolean {
+  return getCrossProduct(segment, first) * getCrossProduct(segment, second) < 0;
 }
 
 export function doSegmentsCross(first: Segment, second: Segment): boolean {
@@ -113,19 +115,27 @@ export function doesSegmentCrossBox(segment: Segment, { x, y, width, height }: B
   );
 }
 
-/** Returns an even-odd test of whether the point (x, `y`) is inside `polygon`. */
-export function createScanlineTest(polygon: Point[], y: number): (x: number) => boolean {
+/** Returns the x coordinates, ascending, at which the outline of `polygon` crosses height `y`. */
+export function getScanlineCrossings(polygon: Point[], y: number): number[] {
   const crossings: number[] = [];
   polygon.forEach((start, index) => {
     const end = polygon[(index + 1) % polygon.length];
     if (start[1] > y === end[1] > y) return;
     crossings.push(interpolate(start, end, (y - start[1]) / (end[1] - start[1]))[0]);
   });
-  return (x) => crossings.filter((crossing) => x < crossing).length % 2 === 1;
+  return crossings.sort((left, right) => left - right);
 }
 
 export function isInsidePolygon([x, y]: Point, polygon: Point[]): boolean {
-  return createScanlineTest(polygon, y)(x);
+  return getScanlineCrossings(polygon, y).filter((crossing) => x < crossing).length % 2 === 1;
+}
+
+export function getBoundingBox(points: Point[]): Box {
+  const xValues = points.map((point) => point[0]);
+  const yValues = points.map((point) => point[1]);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
 /** Returns the item at the smallest distance, if that is below `maximumDistance`. */

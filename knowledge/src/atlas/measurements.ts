@@ -2,14 +2,19 @@ import type { Placement } from './types';
 
 const FINGER_COUNTS_BY_CUN: Record<number, number> = { 1.5: 2, 3: 4, 6: 8 };
 
+/** The fractions that a person can judge by eye, simplest first. */
 const FRACTIONS = [
   { value: 1 / 2, label: 'halfway', words: 'halfway' },
   { value: 1 / 3, label: '1/3 of the way', words: 'a third of the way' },
   { value: 2 / 3, label: '2/3 of the way', words: 'two thirds of the way' },
   { value: 1 / 4, label: '1/4 of the way', words: 'a quarter of the way' },
   { value: 3 / 4, label: '3/4 of the way', words: 'three quarters of the way' },
-  { value: 1 / 6, label: '1/6 of the way', words: 'a sixth of the way' },
+  { value: 3 / 5, label: '3/5 of the way', words: 'three fifths of the way' },
+  { value: 4 / 5, label: '4/5 of the way', words: 'four fifths of the way' },
 ];
+
+/** The largest difference from a simple fraction that reads as "just over" or "just under" it. */
+const FRACTION_TOLERANCE = 0.09;
 
 /** A quantity as a short label for the picture and as words for a sentence. */
 interface Wording {
@@ -35,19 +40,26 @@ export function describeFingerWidths(cun: number): Wording {
   return { label: `${countText} thumbs`, words: `about ${countText} thumb widths` };
 }
 
-/** Returns undefined where `part / whole` has no simple form. */
-export function describeFraction(part: number, whole: number): Wording | undefined {
-  const fraction = FRACTIONS.find(({ value }) => Math.abs(value - part / whole) < 1e-6);
-  if (fraction) return fraction;
-  if (!Number.isInteger(part) || !Number.isInteger(whole) || part >= whole) return undefined;
-  const label = `${part}/${whole} of the way`;
-  return { label, words: label };
+function findFraction(ratio: number, tolerance: number): (typeof FRACTIONS)[number] | undefined {
+  return FRACTIONS.find(({ value }) => Math.abs(value - ratio) < tolerance);
 }
 
-/** States how a point is located, as a sentence. */
-export function describePlacement({ rulers, landmarks }: Placement): string {
-  if (rulers.length > 0) {
-    return `${capitalize(rulers.map(({ description }) => description).join('; '))}.`;
-  }
-  return `Use ${landmarks.map(({ label }) => `the ${label}`).join(' and ')} as your guide.`;
+/** Returns undefined unless `ratio` equals a simple fraction. */
+export function describeExactFraction(ratio: number): Wording | undefined {
+  return findFraction(ratio, 1e-6);
+}
+
+/** Words `ratio` as a simple fraction, or relative to one: 5/12 is "just under halfway". */
+export function describeFraction(ratio: number): Wording | undefined {
+  const exactFraction = describeExactFraction(ratio);
+  if (exactFraction) return exactFraction;
+  const fraction = findFraction(ratio, FRACTION_TOLERANCE);
+  if (!fraction) return undefined;
+  const qualifier = ratio > fraction.value ? 'just over' : 'just under';
+  return { label: `${qualifier} ${fraction.label}`, words: `${qualifier} ${fraction.words}` };
+}
+
+/** States where a point is, as a sentence. */
+export function describePlacement({ description, rulers }: Placement): string {
+  return description ?? `${capitalize(rulers.map((ruler) => ruler.description).join(', then '))}.`;
 }

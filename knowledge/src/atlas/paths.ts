@@ -12,16 +12,22 @@ import type { Layer, Point } from './types';
 // A "point list" is a string such as "10,20 30,40! 50,60". A curve passes smoothly through every
 // point, except that "!" marks a corner.
 
-const COORDINATE_PATTERN = /-?[\d.]+,-?[\d.]+/g;
+const COORDINATE_PATTERN = /(-?[\d.]+),(-?[\d.]+)/g;
 const HANDLE_RATIO = 0.35;
+/** The handle length, in radii, with which a cubic curve approximates a quarter circle. */
+const ARC_HANDLE_RATIO = 0.5523;
 
 function parsePoint(text: string): Point {
-  const [x, y] = text.split(',');
-  return [parseFloat(x), parseFloat(y)];
+  return [parseFloat(text), parseFloat(text.slice(text.indexOf(',') + 1))];
+}
+
+// Runs thousands of times per plate, and array destructuring is slow without a JIT compiler.
+function formatPoint(point: Point): string {
+  return `${Math.round(point[0] * 10) / 10},${Math.round(point[1] * 10) / 10}`;
 }
 
 export function formatPoints(points: Point[]): string {
-  return points.map(([x, y]) => `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`).join(' ');
+  return points.map(formatPoint).join(' ');
 }
 
 /** Returns a path's end and control points, which approximate its outline as a polygon. */
@@ -45,13 +51,11 @@ function traceSpline(pointList: string, isClosed: boolean): string {
     const endIndex = (index + 1) % count;
     const end = points[endIndex];
     const handleLength = getDistance(start, end) * HANDLE_RATIO;
-    return `C${formatPoints([
-      movePoint(start, tangents[index], handleLength),
-      movePoint(end, tangents[endIndex], -handleLength),
-      end,
-    ])}`;
+    const startHandle = movePoint(start, tangents[index], handleLength);
+    const endHandle = movePoint(end, tangents[endIndex], -handleLength);
+    return `C${formatPoint(startHandle)} ${formatPoint(endHandle)} ${formatPoint(end)}`;
   });
-  return `M${formatPoints([points[0]])}${curves.join('')}${isClosed ? 'Z' : ''}`;
+  return `M${formatPoint(points[0])}${curves.join('')}${isClosed ? 'Z' : ''}`;
 }
 
 export function traceCurve(pointList: string): string {
@@ -69,11 +73,16 @@ export function traceSymmetricShape(halfPointList: string): string {
 }
 
 export function traceEllipse([x, y]: Point, radiusX: number, radiusY = radiusX): string {
-  const points = Array.from({ length: 12 }, (_, index): Point => {
-    const angle = (index * Math.PI) / 6;
-    return [x + radiusX * Math.cos(angle), y + radiusY * Math.sin(angle)];
-  });
-  return traceShape(formatPoints(points));
+  const format = (unitX: number, unitY: number): string =>
+    formatPoint([x + unitX * radiusX, y + unitY * radiusY]);
+  const handle = ARC_HANDLE_RATIO;
+  return [
+    `M${format(1, 0)}`,
+    `C${format(1, handle)} ${format(handle, 1)} ${format(0, 1)}`,
+    `C${format(-handle, 1)} ${format(-1, handle)} ${format(-1, 0)}`,
+    `C${format(-1, -handle)} ${format(-handle, -1)} ${format(0, -1)}`,
+    `C${format(handle, -1)} ${format(1, -handle)} ${format(1, 0)}Z`,
+  ].join('');
 }
 
 /** Traces a straight bone with a narrow shaft and two rounded, flared ends. */
@@ -109,14 +118,16 @@ export function traceBand(pointList: string, startWidth: number, endWidth = star
       const normal = getNormal(points[index - 1] ?? point, points[index + 1] ?? point);
       const width = startWidth + ((endWidth - startWidth) * index) / (points.length - 1);
       const isEnd = index === 0 || index === points.length - 1;
-      return formatPoints([movePoint(point, normal, (side * width) / 2)]) + (isEnd ? '!' : '');
+      return formatPoint(movePoint(point, normal, (side * width) / 2)) + (isEnd ? '!' : '');
     });
   return traceShape([...traceEdge(1), ...traceEdge(-1).reverse()].join(' '));
 }
 
 /** Transforms every coordinate of a path or point list. */
 export function transformPath(path: string, transform: Transform): string {
-  return path.replace(COORDINATE_PATTERN, (text) => formatPoints([transform(parsePoint(text))]));
+  return path.replace(COORDINATE_PATTERN, (_, x: string, y: string) =>
+    formatPoint(transform([Number(x), Number(y)])),
+  );
 }
 
 export function transformLayers(layers: Layer[], transform: Transform): Layer[] {

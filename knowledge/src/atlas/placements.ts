@@ -7,11 +7,20 @@ import {
   movePoint,
   type Transform,
 } from './geometry';
-import { capitalize, describeFingerWidths, describeFraction } from './measurements';
+import { wrapLabel } from './labels';
+import {
+  capitalize,
+  describeExactFraction,
+  describeFingerWidths,
+  describeFraction,
+} from './measurements';
 import type { CunScale, Landmark, Placement, Point, Ruler } from './types';
 
 /** Above this length, stacked finger widths drift, so the ruler's label adds the fraction. */
 const LONG_RULER_CUN = 3;
+
+/** Four fingers are 3 cun wide. */
+const FINGER_WIDTH_CUN = 0.75;
 
 const DIRECTIONS = { up: [0, -1], down: [0, 1], left: [-1, 0], right: [1, 0] } as const;
 
@@ -70,21 +79,28 @@ function createPlacement(
   return { dots, landmarks: [...origins, ...landmarks], rulers, posture };
 }
 
-/** Places a point that the standard defines by a landmark alone. */
-export function placeAt(landmark: Landmark, options?: PlacementOptions): Placement {
-  return createPlacement([landmark.position], [landmark], [], options);
+/** Places a point that the standard defines by a landmark alone. `description` is a sentence. */
+export function placeAt(
+  landmark: Landmark,
+  description: string,
+  options?: PlacementOptions,
+): Placement {
+  return { ...createPlacement([landmark.position], [landmark], [], options), description };
 }
 
 /** Places a point `cun` from `scale.from`, on the line to `scale.to`. */
 export function placeAlong(scale: CunScale, cun: number, options?: PlacementOptions): Placement {
   const { from, to } = scale;
   const dot = interpolate(from.position, to.position, cun / scale.cun);
-  const fraction = cun > 1 ? describeFraction(cun, scale.cun) : undefined;
+  const isLong = cun > LONG_RULER_CUN;
+  const fraction = isLong
+    ? describeFraction(cun / scale.cun)
+    : describeExactFraction(cun / scale.cun);
   const heading = fraction ? `${fraction.words} to` : 'towards';
   const wording = `from the ${from.label}, ${heading} the ${to.label}`;
   const ruler = createCunRuler(from.position, dot, cun, wording);
-  if (!fraction || cun <= LONG_RULER_CUN) return createPlacement([dot], [from], [ruler], options);
-  const labelLines = [...ruler.labelLines, fraction.label];
+  if (!fraction || !isLong) return createPlacement([dot], [from], [ruler], options);
+  const labelLines = [...ruler.labelLines, ...wrapLabel(fraction.label)];
   return createPlacement([dot], [from, to], [{ ...ruler, labelLines }], options);
 }
 
@@ -96,11 +112,31 @@ export function placeFrom(origin: Landmark, steps: Step[], options?: PlacementOp
     const direction =
       typeof toward === 'string' ? DIRECTIONS[toward] : getDirection(position, toward.position);
     const end = movePoint(position, direction, cun * getCunLength(scale));
-    const source = rulers.length === 0 ? `the ${origin.label}` : 'there';
-    rulers.push(createCunRuler(position, end, cun, `${wording} from ${source}`));
+    const source = rulers.length === 0 ? ` from the ${origin.label}` : '';
+    rulers.push(createCunRuler(position, end, cun, wording + source));
     position = end;
   }
   return createPlacement([position], [origin], rulers, options);
+}
+
+/** `toward` is the side of the picture that carries the ruler and the code label. */
+export function createLateralStep(scale: CunScale, cun: number, toward: 'left' | 'right'): Step {
+  return { scale, cun, toward, wording: 'out to each side' };
+}
+
+/** Places a point that the standard measures in a finger width instead of cun. */
+export function placeOneFingerFrom(
+  origin: Landmark,
+  step: Omit<Step, 'cun'>,
+  options?: PlacementOptions,
+): Placement {
+  const placement = placeFrom(origin, [{ ...step, cun: FINGER_WIDTH_CUN }], options);
+  const ruler = {
+    ...placement.rulers[0],
+    labelLines: ['1 finger'],
+    description: `one finger width ${step.wording} from the ${origin.label}`,
+  };
+  return { ...placement, rulers: [ruler] };
 }
 
 /** Places a point `part / whole` of the way between two landmarks. */
@@ -110,16 +146,17 @@ export function placeBetween(
   [part, whole]: readonly [number, number],
   options?: PlacementOptions,
 ): Placement {
-  const fraction = describeFraction(part, whole);
-  if (!fraction) throw new Error(`${part}/${whole} is not a proper fraction of integers`);
+  const fraction = describeExactFraction(part / whole);
+  if (!fraction) throw new Error(`${part}/${whole} is not a simple fraction`);
+  const dot = interpolate(from.position, to.position, part / whole);
   const ruler: Ruler = {
     start: from.position,
     end: to.position,
     tickFractions: getTickFractions(whole),
     labelLines: [capitalize(fraction.label)],
+    labelAnchor: dot,
     description: `${fraction.words} from the ${from.label} to the ${to.label}`,
   };
-  const dot = interpolate(from.position, to.position, part / whole);
   return createPlacement([dot], [from, to], [ruler], options);
 }
 

@@ -1,9 +1,18 @@
+import { removeDuplicates } from '../arrays';
 import { acupoints } from '../library/acupoints';
 import { createSquare, findNearest, getDistance, getDistanceToBox } from './geometry';
-import { layOutLabels, type Label, type LabelRequest } from './labels';
+import {
+  getAnnotationBoxes,
+  positionLabels,
+  type Label,
+  type LabelRequest,
+  type LayoutInput,
+} from './labelBoxes';
+import { LABEL_POSITIONS } from './labelPositions';
 import type { Plate, Point } from './types';
 
 export const MARKER_RADIUS = 4;
+const LANDMARK_RADIUS = 1;
 const MAXIMUM_TAP_DISTANCE = 32;
 
 export interface PlateMarker {
@@ -12,18 +21,35 @@ export interface PlateMarker {
   label: Label;
 }
 
-/** Lays out every point of a plate with its code label. */
-export function layOutPlateMarkers(plate: Plate): PlateMarker[] {
-  const requests = Object.entries(plate.placements).map<LabelRequest>(([id, { dots }]) => ({
+function listLabelRequests({ placements }: Plate): LabelRequest[] {
+  return Object.entries(placements).map(([id, { dots }]) => ({
     id,
     kind: 'button',
     lines: [acupoints.getById(id).code],
     anchor: dots[0],
   }));
-  const obstacles = Object.values(plate.placements)
+}
+
+export function createMapLayoutInput(plate: Plate): LayoutInput {
+  const dotBoxes = Object.values(plate.placements)
     .flatMap(({ dots }) => dots)
     .map((dot) => createSquare(dot, MARKER_RADIUS + 1));
-  return layOutLabels(requests, obstacles, plate).map((label) => ({
+  const landmarkPositions = Object.values(plate.placements).flatMap(({ landmarks }) =>
+    landmarks.map(({ position }) => position),
+  );
+  const obstacles = [
+    ...dotBoxes,
+    ...removeDuplicates(landmarkPositions).map((position) =>
+      createSquare(position, LANDMARK_RADIUS),
+    ),
+    ...getAnnotationBoxes(plate),
+  ];
+  return { requests: listLabelRequests(plate), obstacles, drawing: plate };
+}
+
+/** Returns every point of a plate with its code label. */
+export function getPlateMarkers(plate: Plate): PlateMarker[] {
+  return positionLabels(listLabelRequests(plate), LABEL_POSITIONS[plate.id]).map((label) => ({
     acupointId: label.id,
     dots: plate.placements[label.id].dots,
     label,

@@ -36,6 +36,8 @@ export interface Drawing {
   viewBox: Box;
   /** Painted in order. */
   layers: Layer[];
+  /** Features that labels and leaders avoid, in addition to eyes, lips and nails. */
+  featureBoxes?: Box[];
 }
 
 export interface Landmark {
@@ -57,6 +59,8 @@ export interface Ruler {
   /** Positions of the tick marks, from 0 at `start` to 1 at `end`. */
   tickFractions: number[];
   labelLines: string[];
+  /** Where the label points. Defaults to the ruler's midpoint. */
+  labelAnchor?: Point;
   /** The measurement in words, without a capital or full stop. */
   description: string;
 }
@@ -65,6 +69,8 @@ export interface Placement {
   dots: Point[];
   landmarks: Landmark[];
   rulers: Ruler[];
+  /** A sentence that locates the point. Defaults to the rulers' descriptions. */
+  description?: string;
   /** A sentence, for a point that is found in a posture other than the plate's. */
   posture?: string;
 }
@@ -77,6 +83,8 @@ export interface Plate extends Drawing {
   /** Where the plate lies on the whole-body drawing. */
   locator: { side: BodySide; position: Point };
   landmarks: Record<string, Landmark>;
+  /** Short names printed on every figure and map of the plate, centred on their positions. */
+  annotations?: Landmark[];
   /** The first scale also sizes the fingertip halo. */
   scales: Record<string, CunScale>;
   /** Keyed by acupoint id. */

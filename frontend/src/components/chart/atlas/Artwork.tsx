@@ -1,4 +1,5 @@
-import type { Layer, LayerRole } from '@fragrant-path/knowledge/atlas/types';
+import { listDetailedShapes, listSimplifiedShapes } from '@fragrant-path/knowledge/atlas/shapes';
+import type { Layer } from '@fragrant-path/knowledge/atlas/types';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { atlasColors, layerStyles } from '../../../theme/atlasTokens';
@@ -6,8 +7,6 @@ import { atlasColors, layerStyles } from '../../../theme/atlasTokens';
 /** Translucent strokes inside the outline add up to a soft shadow that rounds the form. */
 const EDGE_SHADE_WIDTHS = [26, 19, 13, 8, 4];
 const EDGE_SHADE_OPACITY = 0.055;
-
-const DETAIL_ROLES: LayerRole[] = ['shading', 'muscle', 'tendon', 'guide'];
 
 export function ClippedGroup({
   path,
@@ -51,7 +50,7 @@ function ShadedSkin({ path }: { path: string }): ReactElement {
 }
 
 export function Artwork({ layers }: { layers: Layer[] }): ReactElement {
-  const shapes = layers.flatMap(({ role, paths }) => paths.map((path) => ({ role, path })));
+  const shapes = listDetailedShapes(layers);
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       {shapes.map(({ role, path }, index) =>
@@ -65,7 +64,7 @@ export function Artwork({ layers }: { layers: Layer[] }): ReactElement {
   );
 }
 
-/** For small sizes: no shading, thicker lines, and one node per layer. */
+/** For small sizes: no shading, and thicker lines. */
 export function SimplifiedArtwork({
   layers,
   lineScale,
@@ -73,12 +72,7 @@ export function SimplifiedArtwork({
   layers: Layer[];
   lineScale: number;
 }): ReactElement {
-  const shapes = layers
-    .filter(({ role }) => !DETAIL_ROLES.includes(role))
-    // Skin shapes stay separate, so that a later one hides the outline of an earlier one.
-    .flatMap(({ role, paths }) =>
-      (role === 'skin' ? paths : [paths.join('')]).map((path) => ({ role, path })),
-    );
+  const shapes = listSimplifiedShapes(layers);
   return (
     <G strokeLinecap="round" strokeLinejoin="round">
       {shapes.map(({ role, path }, index) => (

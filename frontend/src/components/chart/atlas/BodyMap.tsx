@@ -19,8 +19,6 @@ export function BodyMap({ side, selectedRegionId, onSelectRegion }: BodyMapProps
   const { viewBox, layers } = getBodyDrawing(side);
   const zones = getBodyZones(side);
   const labels = zones.map(({ label }) => label);
-  // With the even-odd rule, the outline minus the zones leaves the gaps between them.
-  const bordersPath = getBodyOutline() + zones.flatMap(({ paths }) => paths).join('');
   const selectedZone = zones.find(({ regionId }) => regionId === selectedRegionId);
   const selection = selectedZone
     ? ` Selected: ${bodyRegions.getById(selectedZone.regionId).name}.`
@@ -38,12 +36,11 @@ export function BodyMap({ side, selectedRegionId, onSelectRegion }: BodyMapProps
       onTap={handleTap}
     >
       <Artwork layers={layers} />
-      <ClippedGroup path={getBodyOutline()}>
-        <Path d={bordersPath} fillRule="evenodd" fill={atlasColors.zone} fillOpacity={0.42} />
-        {selectedZone && (
-          <Path d={selectedZone.paths.join('')} fill={atlasColors.zone} fillOpacity={0.65} />
-        )}
-      </ClippedGroup>
+      {selectedZone && (
+        <ClippedGroup path={getBodyOutline()}>
+          <Path d={selectedZone.paths.join('')} fill={atlasColors.zone} fillOpacity={0.5} />
+        </ClippedGroup>
+      )}
       <Labels labels={labels} selectedId={selectedRegionId} />
       <LandmarkMarks centres={labels.map(({ anchor }) => anchor)} />
     </AtlasCanvas>

@@ -1,7 +1,7 @@
 import { getNormal, interpolate, movePoint } from '@fragrant-path/knowledge/atlas/geometry';
-import { LABEL_METRICS, type Label } from '@fragrant-path/knowledge/atlas/labels';
+import { LABEL_METRICS, type Label } from '@fragrant-path/knowledge/atlas/labelBoxes';
 import { formatPoints } from '@fragrant-path/knowledge/atlas/paths';
-import type { Point, Ruler } from '@fragrant-path/knowledge/atlas/types';
+import type { Plate, Point, Ruler } from '@fragrant-path/knowledge/atlas/types';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { atlasColors, labelStyles } from '../../../theme/atlasTokens';
@@ -43,6 +43,23 @@ export function LandmarkMarks({ centres }: { centres: Point[] }): ReactElement {
       <Circles centres={centres} radius={2.2} />
     </G>
   );
+}
+
+export function Annotations({ annotations = [] }: Pick<Plate, 'annotations'>): ReactElement[] {
+  const { fontSize, lineHeight } = LABEL_METRICS;
+  return annotations.map(({ label, position: [x, y] }) => (
+    <Text
+      key={label}
+      x={x}
+      y={y + lineHeight * (BASELINE_RATIO - 0.5)}
+      fill={atlasColors.landmark}
+      fontFamily={fontFamilies.semibold}
+      fontSize={fontSize}
+      textAnchor="middle"
+    >
+      {label}
+    </Text>
+  ));
 }
 
 export function RulerMark({

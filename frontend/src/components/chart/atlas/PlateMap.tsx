@@ -1,6 +1,6 @@
 import {
   findMarkerAt,
-  layOutPlateMarkers,
+  getPlateMarkers,
   MARKER_RADIUS,
 } from '@fragrant-path/knowledge/atlas/plateMarkers';
 import { plates } from '@fragrant-path/knowledge/atlas/plates';
@@ -8,7 +8,7 @@ import type { Point } from '@fragrant-path/knowledge/atlas/types';
 import { useMemo, type ReactElement } from 'react';
 import { Artwork } from './Artwork';
 import { AtlasCanvas } from './AtlasCanvas';
-import { Dots, Labels } from './Marks';
+import { Annotations, Dots, Labels } from './Marks';
 
 interface PlateMapProps {
   plateId: string;
@@ -17,7 +17,7 @@ interface PlateMapProps {
 
 export function PlateMap({ plateId, onSelectAcupoint }: PlateMapProps): ReactElement {
   const plate = plates.getById(plateId);
-  const markers = useMemo(() => layOutPlateMarkers(plates.getById(plateId)), [plateId]);
+  const markers = useMemo(() => getPlateMarkers(plates.getById(plateId)), [plateId]);
   const labels = markers.map(({ label }) => label);
   const codes = labels.flatMap(({ lines }) => lines).join(', ');
 
@@ -33,6 +33,7 @@ export function PlateMap({ plateId, onSelectAcupoint }: PlateMapProps): ReactEle
       onTap={handleTap}
     >
       <Artwork layers={plate.layers} />
+      <Annotations annotations={plate.annotations} />
       <Labels labels={labels} />
       <Dots centres={markers.flatMap(({ dots }) => dots)} radius={MARKER_RADIUS} />
     </AtlasCanvas>

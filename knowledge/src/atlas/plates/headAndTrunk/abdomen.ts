@@ -2,6 +2,7 @@ import { createTransform, createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
 import {
   addMirroredDots,
+  createLateralStep,
   defineLandmarks,
   placeAlong,
   placeAt,
@@ -10,7 +11,6 @@ import {
 } from '../../placements';
 import type { CunScale, Placement, Plate } from '../../types';
 import { createFrontLayers, defineChestScale } from './frontArtwork';
-import { createLateralStep } from './steps';
 
 export function createAbdomenPlate(): Plate {
   const transform = createTransform({ origin: [160, 308], target: [160, 0], scale: 1.36 });
@@ -54,7 +54,12 @@ export function createAbdomenPlate(): Plate {
       ST29: placeOffMidline(lowerAbdomen, 4, createLateralStep(chest, 2, 'left')),
       'EX-CA1': placeOffMidline(lowerAbdomen, 4, createLateralStep(chest, 3, 'right')),
       SP15: addMirroredDots(placeFrom(navel, [createLateralStep(chest, 4, 'right')])),
-      LR13: addMirroredDots(placeAt(landmarks.belowEleventhRib)),
+      LR13: addMirroredDots(
+        placeAt(
+          landmarks.belowEleventhRib,
+          'At the side of the waist, just under the tip of the eleventh rib.',
+        ),
+      ),
     },
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '../../paths';
 import type { Layer } from '../../types';
 import { traceHairStrand } from './hairStrands';
-import { REFERENCE_VERTEBRAE, SPINE_LEVELS } from './spine';
+import { REFERENCE_LEVELS, SPINE_LEVELS } from './spine';
 import { TRUNK_OUTLINE } from './trunkOutline';
 
 const EAR = '111,78 104,71 99,75 99,89 103,103 108,113 114,113 118,100';
@@ -50,13 +50,14 @@ const SACRAL_FORAMINA = [
 ] as const;
 const CREASES = ['55,290 56,280 60,270', '103,78 103,89 108,103', '156,596 157,589 160,586'];
 const BUTTOCK = '160,622 159.5,640 153,657 138,669 116,673 96,669 82,661';
-/** The base of the skull, and the levels of T3, T7 and L4. */
-const LEVEL_GUIDES = [
-  '116,113 130,113 145,108 160,106 175,108 190,113 204,113',
-  '112,233 208,233',
-  '100,311 220,311',
-  '84,495 236,495',
-];
+const SKULL_BASE = '116,113 130,113 145,108 160,106 175,108 190,113 204,113';
+
+function traceLevelGuides(): string[] {
+  return REFERENCE_LEVELS.map(({ vertebra, guideRadius }) => {
+    const y = SPINE_LEVELS[vertebra];
+    return `M${160 - guideRadius},${y}L${160 + guideRadius},${y}`;
+  });
+}
 
 function traceSpinousProcess(y: number): string {
   if (y < SPINE_LEVELS.C7) return traceEllipse([160, y], 3.6, 2.6);
@@ -94,12 +95,12 @@ export function createBackLayers(): Layer[] {
         ...SACRAL_FORAMINA.map((centre) => traceEllipse(centre, 2.8)),
       ]),
     },
-    { role: 'guide', paths: LEVEL_GUIDES.map(traceCurve) },
+    { role: 'guide', paths: [traceCurve(SKULL_BASE), ...traceLevelGuides()] },
     {
       role: 'contour',
       paths: [
         ...addMirroredPaths([traceCurve(BUTTOCK)]),
-        ...REFERENCE_VERTEBRAE.map((vertebra) => traceSpinousProcess(SPINE_LEVELS[vertebra])),
+        ...REFERENCE_LEVELS.map(({ vertebra }) => traceSpinousProcess(SPINE_LEVELS[vertebra])),
       ],
     },
   ];

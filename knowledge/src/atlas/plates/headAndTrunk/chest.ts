@@ -1,9 +1,14 @@
 import { createTransform, createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
-import { addMirroredDots, defineLandmarks, placeAt, placeFrom } from '../../placements';
+import {
+  addMirroredDots,
+  createLateralStep,
+  defineLandmarks,
+  placeAt,
+  placeFrom,
+} from '../../placements';
 import type { Plate } from '../../types';
 import { createFrontLayers, defineChestScale } from './frontArtwork';
-import { createLateralStep } from './steps';
 
 export function createChestPlate(): Plate {
   const transform = createTransform({ origin: [160, 138], target: [160, 0], scale: 1.02 });
@@ -11,7 +16,7 @@ export function createChestPlate(): Plate {
     {
       throatHollow: ['hollow above the breastbone', 160, 206],
       collarbone: ['collarbone', 224, 213],
-      belowCollarbone: ['midline', 160, 222],
+      belowCollarbone: ['midline below the collarbones', 160, 222],
       firstSpace: ['midline at the first rib space', 160, 238],
       collarboneHollow: ['hollow below the collarbone', 251, 223],
       sternalAngle: ['ridge at the second ribs', 160, 247],
@@ -32,8 +37,16 @@ export function createChestPlate(): Plate {
     landmarks,
     scales: { chest },
     placements: {
-      CV22: placeAt(landmarks.throatHollow, { landmarks: [landmarks.collarbone] }),
-      CV17: placeAt(landmarks.fourthSpace, { landmarks: [landmarks.sternalAngle] }),
+      CV22: placeAt(
+        landmarks.throatHollow,
+        'In the hollow above the breastbone, between the two collarbones.',
+        { landmarks: [landmarks.collarbone] },
+      ),
+      CV17: placeAt(
+        landmarks.fourthSpace,
+        'On the breastbone at the fourth rib space. Count down from the ridge that marks the second ribs.',
+        { landmarks: [landmarks.sternalAngle] },
+      ),
       KI27: addMirroredDots(
         placeFrom(landmarks.belowCollarbone, [createLateralStep(chest, 2, 'left')], {
           landmarks: [landmarks.collarbone],

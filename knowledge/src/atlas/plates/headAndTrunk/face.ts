@@ -12,17 +12,19 @@ import type { Plate } from '../../types';
 import { createFaceLayers } from './faceArtwork';
 
 const SOCKET_RIM = '98,189! 107,197 120,200 131,198 138,193! 132,199.5 120,202.5 106,199';
+const EYELIDS_BOX = { x: 100, y: 161, width: 120, height: 11 };
+const NOSE_BOX = { x: 140, y: 170, width: 40, height: 70 };
 
 export function createFacePlate(): Plate {
   const landmarks = defineLandmarks({
     glabella: ['spot between the eyebrows', 160, 157],
     hairline: ['front hairline', 160, 79],
-    browHead: ['inner end of the eyebrow', 139, 157],
-    otherBrowHead: ['other eyebrow', 181, 157],
+    browHead: ['inner end of the eyebrow', 181, 157],
+    otherBrowHead: ['other eyebrow', 139, 157],
     browMiddle: ['middle of the eyebrow', 200, 153],
     browTail: ['outer end of the eyebrow', 93, 159],
-    pupil: ['pupil', 120, 180],
-    innerEyeCorner: ['inner corner of the eye', 139, 184],
+    pupil: ['pupil', 200, 180],
+    innerEyeCorner: ['inner corner of the eye', 181, 184],
     socketRim: ['rim of the eye socket', 200, 201],
     infraorbitalPit: ['small pit below the pupil', 120, 210],
     smileLineTop: ['top of the smile line', 179, 214],
@@ -45,10 +47,17 @@ export function createFacePlate(): Plate {
       ...createFaceLayers(),
       { role: 'shading', paths: addMirroredPaths([traceShape(SOCKET_RIM)]) },
     ],
+    featureBoxes: [NOSE_BOX, EYELIDS_BOX],
     landmarks,
     scales: { forehead },
     placements: {
-      BL2: addMirroredDots(placeAt(landmarks.browHead, { landmarks: [landmarks.innerEyeCorner] })),
+      BL2: addMirroredDots(
+        placeAt(
+          landmarks.browHead,
+          'At the inner end of the eyebrow, straight above the inner corner of the eye.',
+          { landmarks: [landmarks.innerEyeCorner] },
+        ),
+      ),
       '1010.08': placeAlong(forehead, 0.3),
       'EX-HN3': placeBetween(landmarks.browHead, landmarks.otherBrowHead, [1, 2]),
       GB14: addMirroredDots(
@@ -58,13 +67,33 @@ export function createFacePlate(): Plate {
           abovePupil,
         ),
       ),
-      'EX-HN4': addMirroredDots(placeAt(landmarks.browMiddle, abovePupil)),
-      TE23: addMirroredDots(placeAt(landmarks.browTail)),
-      ST2: addMirroredDots(
-        placeAt(landmarks.infraorbitalPit, { landmarks: [landmarks.socketRim] }),
+      'EX-HN4': addMirroredDots(
+        placeAt(
+          landmarks.browMiddle,
+          'In the eyebrow itself, straight above the pupil as you look ahead.',
+          abovePupil,
+        ),
       ),
-      'EX-HN8': addMirroredDots(placeAt(landmarks.smileLineTop)),
-      LI20: addMirroredDots(placeAt(landmarks.smileLine, { landmarks: [landmarks.nostrilFlare] })),
+      TE23: addMirroredDots(
+        placeAt(landmarks.browTail, 'In the dip where the eyebrow ends, towards the temple.'),
+      ),
+      ST2: addMirroredDots(
+        placeAt(
+          landmarks.infraorbitalPit,
+          'In the small pit straight below the pupil, just under the rim of the eye socket.',
+          { landmarks: [landmarks.socketRim] },
+        ),
+      ),
+      'EX-HN8': addMirroredDots(
+        placeAt(landmarks.smileLineTop, 'Beside the nose, at the very top of the smile line.'),
+      ),
+      LI20: addMirroredDots(
+        placeAt(
+          landmarks.smileLine,
+          'In the smile line, level with the widest part of the nostril.',
+          { landmarks: [landmarks.nostrilFlare] },
+        ),
+      ),
       GV26: placeBetween(landmarks.noseBase, landmarks.upperLip, [1, 2]),
       '1010.20': addMirroredDots(
         placeFrom(landmarks.mouthCorner, [

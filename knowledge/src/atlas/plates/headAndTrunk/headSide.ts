@@ -1,9 +1,14 @@
-import { createViewBox, interpolate } from '../../geometry';
-import { traceCurve, traceEllipse, traceShape } from '../../paths';
-import { defineLandmarks, placeAt, placeBetween, placeFrom } from '../../placements';
+import { createViewBox, getBoundingBox, interpolate } from '../../geometry';
+import { getPathPolygon, traceCurve, traceEllipse, traceShape } from '../../paths';
+import {
+  defineLandmarks,
+  placeAt,
+  placeBetween,
+  placeFrom,
+  placeOneFingerFrom,
+} from '../../placements';
 import type { Layer, Plate } from '../../types';
 import { traceHairStrand } from './hairStrands';
-import { placeOneFingerFrom } from './steps';
 
 const HEAD = `104,430 124,384 128,350 121,320 106,307 78,305 60,299 53,286 55,271 48,261 50,252!
   44,245 46.5,236 46,228 36,223 31,213 38,198 49,179 53,166 50,150 52,120 62,86 100,52 170,38
@@ -107,6 +112,7 @@ export function createHeadSidePlate(): Plate {
     viewBox: createViewBox(370),
     locator: { side: 'front', position: [178, 50] },
     layers: createLayers(),
+    featureBoxes: [EAR, EYEBROW].map((outline) => getBoundingBox(getPathPolygon(outline))),
     landmarks: { ...landmarks, browEyeMidpoint },
     scales: { forehead },
     placements: {
@@ -121,9 +127,17 @@ export function createHeadSidePlate(): Plate {
         toward: 'right',
         wording: 'back',
       }),
-      SI19: placeAt(landmarks.beforeTragus, withMouthOpen),
-      GB2: placeAt(landmarks.beforeEarNotch, withMouthOpen),
-      ST7: placeAt(landmarks.belowCheekArch, {
+      SI19: placeAt(
+        landmarks.beforeTragus,
+        'In the dip between the ear flap and the jaw joint.',
+        withMouthOpen,
+      ),
+      GB2: placeAt(
+        landmarks.beforeEarNotch,
+        'In the hollow in front of the ear notch, below and behind the jaw joint.',
+        withMouthOpen,
+      ),
+      ST7: placeAt(landmarks.belowCheekArch, 'In the hollow under the arch of the cheekbone.', {
         landmarks: [landmarks.cheekArch],
         posture: 'Keep your mouth closed.',
       }),
@@ -132,7 +146,11 @@ export function createHeadSidePlate(): Plate {
         { scale: forehead, toward: landmarks.noseBridge, wording: 'forward and up' },
         { posture: 'Clench your teeth and the muscle bulges here.' },
       ),
-      TE17: placeAt(landmarks.behindEarlobe, { landmarks: [landmarks.mastoid] }),
+      TE17: placeAt(
+        landmarks.behindEarlobe,
+        'In the pit between the earlobe and the bony bump behind it.',
+        { landmarks: [landmarks.mastoid] },
+      ),
       Anmian: placeBetween(landmarks.behindEarlobe, landmarks.skullHollow, [1, 2]),
     },
   };

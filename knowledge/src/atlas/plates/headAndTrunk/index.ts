@@ -8,13 +8,13 @@ import { createLowerBackPlate } from './lowerBack';
 import { createNapePlate } from './nape';
 import { createUpperBackPlate } from './upperBack';
 
-export const headAndTrunkPlateFactories: (() => Plate)[] = [
-  createFacePlate,
-  createHeadSidePlate,
-  createHeadTopPlate,
-  createNapePlate,
-  createChestPlate,
-  createAbdomenPlate,
-  createUpperBackPlate,
-  createLowerBackPlate,
-];
+export const headAndTrunkPlateFactories: Record<string, () => Plate> = {
+  face: createFacePlate,
+  'head-side': createHeadSidePlate,
+  'head-top': createHeadTopPlate,
+  nape: createNapePlate,
+  chest: createChestPlate,
+  abdomen: createAbdomenPlate,
+  'upper-back': createUpperBackPlate,
+  'lower-back': createLowerBackPlate,
+};

@@ -2,6 +2,7 @@ import { createTransform, createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
 import {
   addMirroredDots,
+  createLateralStep,
   defineLandmarks,
   placeAt,
   placeBetween,
@@ -9,15 +10,14 @@ import {
 } from '../../placements';
 import type { Landmark, Placement, Plate } from '../../types';
 import { createBackLayers } from './backArtwork';
-import { defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
-import { createLateralStep } from './steps';
+import { annotateLevels, defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
 
 export function createLowerBackPlate(): Plate {
   const transform = createTransform({ origin: [160, 260], target: [160, 0], scale: 1.1 });
   const landmarks = {
     ...defineLandmarks(
       {
-        iliacCrest: ['top of the hip bone', 236, 495],
+        iliacCrest: ['top of the hip bone', 84, 495],
         iliacSpine: ['knob under the dimple', 190, 543],
         sacralMidline: ['midline of the sacrum', 160, 550],
         s2: ['midline', 160, 557],
@@ -33,9 +33,9 @@ export function createLowerBackPlate(): Plate {
     belowL2: defineGapBelow('L2', transform),
     belowL4: defineGapBelow('L4', transform),
   };
-  const { t7, l4, iliacCrest, iliacSpine, sacralMidline } = landmarks;
+  const { iliacCrest, iliacSpine, sacralMidline } = landmarks;
   const back = defineBackScale(transform);
-  const placeBeside = (origin: Landmark, references: Landmark[]): Placement =>
+  const placeBeside = (origin: Landmark, references: Landmark[] = []): Placement =>
     addMirroredDots(
       placeFrom(origin, [createLateralStep(back, 1.5, 'left')], { landmarks: references }),
     );
@@ -43,32 +43,36 @@ export function createLowerBackPlate(): Plate {
   return {
     id: 'lower-back',
     title: 'Lower back and buttock',
-    caption: 'Lower back and buttocks, with T7 and L4 outlined. You need another person.',
+    caption:
+      'Lower back and buttocks. T7 is level with the lower tips of the shoulder blades and L4 with the tops of the hip bones. You need another person.',
     viewBox: createViewBox(474),
     locator: { side: 'back', position: [160, 235] },
     layers: transformLayers(createBackLayers(), transform),
     landmarks,
+    ...annotateLevels(['T7', 'L4'], transform),
     scales: { back },
     placements: {
-      BL20: placeBeside(landmarks.belowT11, [t7, l4]),
-      BL21: placeBeside(landmarks.belowT12, [t7, l4]),
-      BL23: placeBeside(landmarks.belowL2, [l4, iliacCrest]),
-      BL25: placeBeside(landmarks.belowL4, [l4, iliacCrest]),
-      BL28: placeBeside(sacralMidline, [l4, iliacSpine]),
-      BL32: addMirroredDots(placeBetween(iliacSpine, landmarks.s2, [1, 2], { landmarks: [l4] })),
+      BL20: placeBeside(landmarks.belowT11),
+      BL21: placeBeside(landmarks.belowT12),
+      BL23: placeBeside(landmarks.belowL2, [iliacCrest]),
+      BL25: placeBeside(landmarks.belowL4, [iliacCrest]),
+      BL28: placeBeside(sacralMidline, [iliacSpine]),
+      BL32: addMirroredDots(placeBetween(iliacSpine, landmarks.s2, [1, 2])),
       'EX-B7': addMirroredDots(
-        placeFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')], { landmarks: [l4] }),
+        placeFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')]),
       ),
       GB30: addMirroredDots(
         placeBetween(landmarks.trochanter, landmarks.sacralHiatus, [1, 3], {
           posture: 'Lie on your side with the upper hip and knee bent.',
         }),
       ),
-      GV3: placeAt(landmarks.belowL4, {
-        landmarks: [l4],
-        posture: 'L4 is level with the tops of the hip bones.',
+      GV3: placeAt(landmarks.belowL4, 'On the spine, in the gap just below L4.', {
+        landmarks: [iliacCrest],
       }),
-      GV4: placeAt(landmarks.belowL2, { landmarks: [l4] }),
+      GV4: placeAt(
+        landmarks.belowL2,
+        'On the spine, in the gap below L2, which is two bumps up from L4.',
+      ),
     },
   };
 }

@@ -2,6 +2,7 @@ import { createTransform, createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
 import {
   addMirroredDots,
+  createLateralStep,
   defineLandmarks,
   placeAt,
   placeBetween,
@@ -9,11 +10,10 @@ import {
 } from '../../placements';
 import type { Plate } from '../../types';
 import { createBackLayers } from './backArtwork';
-import { defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
-import { createLateralStep } from './steps';
+import { annotateLevels, defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
 
 export function createNapePlate(): Plate {
-  const transform = createTransform({ origin: [160, 0], target: [160, 22], scale: 1.16 });
+  const transform = createTransform({ origin: [160, 0], target: [160, 22], scale: 1.06 });
   const landmarks = {
     ...defineLandmarks(
       {
@@ -29,25 +29,42 @@ export function createNapePlate(): Plate {
     belowC7: defineGapBelow('C7', transform),
   };
   const back = defineBackScale(transform);
-  const withHeadBowed = { landmarks: [landmarks.c7], posture: 'Bow your head and C7 stands out.' };
+  const withHeadBowed = { posture: 'Bow your head and C7 stands out.' };
 
   return {
     id: 'nape',
     title: 'Nape and shoulders',
-    caption: 'Neck and shoulders from behind. The outlined bumps are C7 and, below it, T3.',
-    viewBox: createViewBox(340),
+    caption: 'Neck and shoulders from behind. C7 is the big bump at the base of the neck.',
+    viewBox: createViewBox(320),
     locator: { side: 'back', position: [160, 90] },
     layers: transformLayers(createBackLayers(), transform),
     landmarks,
+    ...annotateLevels(['C7', 'T3'], transform),
     scales: { back },
     placements: {
-      GB20: addMirroredDots(placeAt(landmarks.skullHollow, { landmarks: [landmarks.mastoid] })),
-      BL10: addMirroredDots(placeAt(landmarks.trapeziusEdge, { landmarks: [landmarks.c2] })),
+      GB20: addMirroredDots(
+        placeAt(
+          landmarks.skullHollow,
+          'In the hollow under the skull, between the bump behind the ear and the thick neck muscle.',
+          { landmarks: [landmarks.mastoid] },
+        ),
+      ),
+      BL10: addMirroredDots(
+        placeAt(
+          landmarks.trapeziusEdge,
+          'At the outer edge of the neck muscle, level with the top of the first bump below the skull.',
+          { landmarks: [landmarks.c2] },
+        ),
+      ),
       GB21: addMirroredDots(placeBetween(landmarks.c7, landmarks.shoulderTip, [1, 2])),
       'EX-B1': addMirroredDots(
         placeFrom(landmarks.belowC7, [createLateralStep(back, 0.5, 'right')], withHeadBowed),
       ),
-      GV14: placeAt(landmarks.belowC7, withHeadBowed),
+      GV14: placeAt(
+        landmarks.belowC7,
+        'In the gap just below C7, the big bump at the base of the neck.',
+        withHeadBowed,
+      ),
     },
   };
 }

@@ -1,6 +1,6 @@
-import type { Transform } from '../../geometry';
+import { createSquare, type Transform } from '../../geometry';
 import { defineLandmarks } from '../../placements';
-import type { CunScale, Landmark } from '../../types';
+import type { CunScale, Landmark, Plate } from '../../types';
 
 /** The y coordinate of each spinous process in the trunk's frame, from the top down. */
 export const SPINE_LEVELS = {
@@ -31,8 +31,36 @@ export const SPINE_LEVELS = {
 
 export type Vertebra = keyof typeof SPINE_LEVELS;
 
-/** The vertebrae that can be identified by touch, from which the others are counted. */
-export const REFERENCE_VERTEBRAE: Vertebra[] = ['C7', 'T3', 'T7', 'L4'];
+/**
+ * The vertebrae that can be identified by touch, from which the others are counted. A dashed guide
+ * marks each one's level, and extends `guideRadius` to each side of the midline.
+ */
+export const REFERENCE_LEVELS: { vertebra: Vertebra; guideRadius: number }[] = [
+  { vertebra: 'C7', guideRadius: 20 },
+  { vertebra: 'T3', guideRadius: 48 },
+  { vertebra: 'T7', guideRadius: 60 },
+  { vertebra: 'L4', guideRadius: 76 },
+];
+
+const ANNOTATION_OFFSET = 12;
+const SPINOUS_PROCESS_RADIUS = 6;
+
+/** Names each of `vertebrae` at the right-hand end of its guide, and keeps labels off the bone. */
+export function annotateLevels(
+  vertebrae: Vertebra[],
+  transform: Transform,
+): Pick<Plate, 'annotations' | 'featureBoxes'> {
+  const levels = REFERENCE_LEVELS.filter(({ vertebra }) => vertebrae.includes(vertebra));
+  return {
+    annotations: levels.map(({ vertebra, guideRadius }) => ({
+      label: vertebra,
+      position: transform([160 + guideRadius + ANNOTATION_OFFSET, SPINE_LEVELS[vertebra]]),
+    })),
+    featureBoxes: vertebrae.map((vertebra) =>
+      createSquare(transform([160, SPINE_LEVELS[vertebra]]), SPINOUS_PROCESS_RADIUS),
+    ),
+  };
+}
 
 export function defineSpinousProcess(vertebra: Vertebra, transform: Transform): Landmark {
   return { label: `${vertebra} bump`, position: transform([160, SPINE_LEVELS[vertebra]]) };

@@ -31,9 +31,21 @@ export function createFootInnerPlate(): Plate {
     landmarks,
     scales: { ankleHeight },
     placements: {
-      SP3: placeAt(landmarks.jointHollow, { landmarks: [landmarks.bigToeJoint] }),
-      SP4: placeAt(landmarks.metatarsalHollow, { landmarks: [landmarks.metatarsalBase] }),
-      KI2: placeAt(landmarks.archHollow, { landmarks: [landmarks.archBump] }),
+      SP3: placeAt(
+        landmarks.jointHollow,
+        'In the dip on the foot’s edge, on the heel side of the big toe’s large joint.',
+        { landmarks: [landmarks.bigToeJoint] },
+      ),
+      SP4: placeAt(
+        landmarks.metatarsalHollow,
+        'In the arch, in the hollow below and in front of the base of the long bone.',
+        { landmarks: [landmarks.metatarsalBase] },
+      ),
+      KI2: placeAt(
+        landmarks.archHollow,
+        'In the hollow of the arch, straight under the knob of bone.',
+        { landmarks: [landmarks.archBump] },
+      ),
       KI3: placeBetween(landmarks.innerAnkle, landmarks.achillesTendon, [1, 2]),
       KI6: placeAlong(ankleHeight, 1),
     },

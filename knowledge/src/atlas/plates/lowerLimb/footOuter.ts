@@ -30,11 +30,17 @@ export function createFootOuterPlate(): Plate {
     scales: { leg: { from: landmarks.outerAnkle, to: landmarks.kneeCrease, cun: 16 } },
     placements: {
       BL60: placeBetween(landmarks.outerAnkle, landmarks.achillesTendon, [1, 2]),
-      BL62: placeAt(landmarks.lowerHollow, { landmarks: [landmarks.outerAnkle] }),
-      GB40: placeAt(landmarks.frontHollow, {
-        landmarks: [landmarks.toeTendons],
-        posture: 'Raise your toes to show the tendons.',
+      BL62: placeAt(landmarks.lowerHollow, 'In the dip straight under the outer ankle bone.', {
+        landmarks: [landmarks.outerAnkle],
       }),
+      GB40: placeAt(
+        landmarks.frontHollow,
+        'In the hollow between the outer ankle bone and the tendons that lift the toes.',
+        {
+          landmarks: [landmarks.toeTendons],
+          posture: 'Raise your toes to show the tendons.',
+        },
+      ),
     },
   };
 }

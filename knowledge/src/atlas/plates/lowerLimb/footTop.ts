@@ -74,9 +74,14 @@ export function createFootTopPlate(): Plate {
   // The standard has no proportional measure for the top of the foot; this is four finger widths.
   const ankleWidth = { from: landmarks.innerAnkle, to: landmarks.outerAnkle, cun: 3 };
   // A 0.1 cun ruler is omitted because the dot would cover it.
-  const placeBesideNail = (corner: Landmark, toward: 'left' | 'right'): Placement => ({
+  const placeBesideNail = (
+    corner: Landmark,
+    toward: 'left' | 'right',
+    description: string,
+  ): Placement => ({
     ...placeFrom(corner, [{ scale: ankleWidth, cun: 0.1, toward, wording: 'to the side' }]),
     rulers: [],
+    description,
   });
   const placeInFirstGroove = (cun: number, guide: Landmark): Placement =>
     placeFrom(
@@ -95,22 +100,49 @@ export function createFootTopPlate(): Plate {
     landmarks,
     scales: { ankleWidth },
     placements: {
-      SP1: placeBesideNail(landmarks.bigNailCorner, 'left'),
-      BL67: placeBesideNail(landmarks.littleNailCorner, 'right'),
-      LR2: placeAt(landmarks.behindFirstWeb),
-      ST44: placeAt(landmarks.behindSecondWeb),
-      GB43: placeAt(landmarks.behindFourthWeb),
-      LR3: placeAt(landmarks.firstHollow, { landmarks: [landmarks.firstJunction] }),
+      SP1: placeBesideNail(
+        landmarks.bigNailCorner,
+        'left',
+        'Just beside the base of the big toenail, at the corner facing the other foot.',
+      ),
+      BL67: placeBesideNail(
+        landmarks.littleNailCorner,
+        'right',
+        'Just beside the base of the little toenail, at its outer corner.',
+      ),
+      LR2: placeAt(landmarks.behindFirstWeb, 'Just behind the web of the big and second toes.'),
+      ST44: placeAt(landmarks.behindSecondWeb, 'Just behind the web of the second and third toes.'),
+      GB43: placeAt(
+        landmarks.behindFourthWeb,
+        'Just behind the web of the fourth and little toes.',
+      ),
+      LR3: placeAt(
+        landmarks.firstHollow,
+        'In the groove behind the big and second toes, in the dip before the two bones meet.',
+        { landmarks: [landmarks.firstJunction] },
+      ),
       '66.03': placeInFirstGroove(0.5, landmarks.firstWeb),
       '66.04': placeInFirstGroove(1.5, landmarks.firstJunction),
-      '66.05': placeAt(landmarks.secondHollow, { landmarks: [landmarks.secondJunction] }),
-      GB41: placeAt(landmarks.fourthHollow, {
-        landmarks: [landmarks.littleToeTendon],
-      }),
-      ST41: placeAt(landmarks.ankleHollow, {
-        landmarks: [landmarks.bigToeTendon],
-        posture: 'Pull your foot and toes up to raise the tendons.',
-      }),
+      '66.05': placeAt(
+        landmarks.secondHollow,
+        'At the end of the groove behind the second and third toes, where the two bones meet.',
+        { landmarks: [landmarks.secondJunction] },
+      ),
+      GB41: placeAt(
+        landmarks.fourthHollow,
+        'In the dip before the two outer bones meet, on the outer side of the little toe’s tendon.',
+        {
+          landmarks: [landmarks.littleToeTendon],
+        },
+      ),
+      ST41: placeAt(
+        landmarks.ankleHollow,
+        'In the hollow at the front of the ankle, on the outer side of the big toe’s tendon.',
+        {
+          landmarks: [landmarks.bigToeTendon],
+          posture: 'Pull your foot and toes up to raise the tendons.',
+        },
+      ),
     },
   };
 }

@@ -10,15 +10,15 @@ import { createSolePlate } from './sole';
 import { createThighFrontPlate } from './thighFront';
 import { createThighOuterPlate } from './thighOuter';
 
-export const lowerLimbPlateFactories: (() => Plate)[] = [
-  createThighFrontPlate,
-  createThighOuterPlate,
-  createLegFrontPlate,
-  createLegInnerPlate,
-  createLegOuterPlate,
-  createLegBackPlate,
-  createFootTopPlate,
-  createFootInnerPlate,
-  createFootOuterPlate,
-  createSolePlate,
-];
+export const lowerLimbPlateFactories: Record<string, () => Plate> = {
+  'thigh-front': createThighFrontPlate,
+  'thigh-outer': createThighOuterPlate,
+  'leg-front': createLegFrontPlate,
+  'leg-inner': createLegInnerPlate,
+  'leg-outer': createLegOuterPlate,
+  'leg-back': createLegBackPlate,
+  'foot-top': createFootTopPlate,
+  'foot-inner': createFootInnerPlate,
+  'foot-outer': createFootOuterPlate,
+  sole: createSolePlate,
+};

@@ -87,8 +87,16 @@ export function createLegFrontPlate(): Plate {
     landmarks,
     scales: { front, outer },
     placements: {
-      ST35: placeAt(landmarks.outerDimple, belowKneecap),
-      'EX-LE4': placeAt(landmarks.innerDimple, belowKneecap),
+      ST35: placeAt(
+        landmarks.outerDimple,
+        'In the outer of the two dimples below the kneecap.',
+        belowKneecap,
+      ),
+      'EX-LE4': placeAt(
+        landmarks.innerDimple,
+        'In the inner of the two dimples below the kneecap.',
+        belowKneecap,
+      ),
       ST36: placeAlong(front, 3, besideRidge),
       ST37: placeAlong(front, 6, besideRidge),
       ST40: placeAlong(outer, 8, besideRidge),

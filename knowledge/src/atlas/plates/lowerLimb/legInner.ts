@@ -35,11 +35,19 @@ export function createLegInnerPlate(): Plate {
     landmarks,
     scales: { shin, ankleToKneecap },
     placements: {
-      LR8: placeAt(landmarks.kneeCreaseEnd, {
-        landmarks: [landmarks.hamstringTendons],
-        posture: 'Bend your knee well to see where the crease ends.',
-      }),
-      SP9: placeAt(landmarks.shinHollow, behindShin),
+      LR8: placeAt(
+        landmarks.kneeCreaseEnd,
+        'At the inner end of the knee crease, in front of the hamstring tendons.',
+        {
+          landmarks: [landmarks.hamstringTendons],
+          posture: 'Bend your knee well to see where the crease ends.',
+        },
+      ),
+      SP9: placeAt(
+        landmarks.shinHollow,
+        'In the hollow where the back edge of the shin bone flares out below the knee.',
+        behindShin,
+      ),
       '77.17': placeFrom(
         landmarks.kneeJoint,
         [{ scale: shin, cun: 2.5, toward: landmarks.shinHollow, wording: 'down and back' }],

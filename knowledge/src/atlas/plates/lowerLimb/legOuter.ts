@@ -32,7 +32,11 @@ export function createLegOuterPlate(): Plate {
     landmarks,
     scales: { leg },
     placements: {
-      GB34: placeAt(landmarks.fibulaHollow, { landmarks: [landmarks.fibulaHead] }),
+      GB34: placeAt(
+        landmarks.fibulaHollow,
+        'In the soft hollow in front of and below the head of the fibula.',
+        { landmarks: [landmarks.fibulaHead] },
+      ),
       '77.22': placeFrom(
         landmarks.outerDimple,
         [

@@ -80,7 +80,11 @@ export function createThighFrontPlate(): Plate {
     placements: {
       ST34: placeAboveKneecap(landmarks.outerCorner, landmarks.tendonEdge),
       SP10: placeAboveKneecap(landmarks.innerCorner, landmarks.innerMuscle),
-      'EX-LE2': placeAt(landmarks.kneecapHollow, { landmarks: [landmarks.kneecap] }),
+      'EX-LE2': placeAt(
+        landmarks.kneecapHollow,
+        'In the hollow just above the middle of the kneecap.',
+        { landmarks: [landmarks.kneecap] },
+      ),
       '88.17': placeFrom(
         landmarks.fingertip,
         [{ scale: thigh, cun: 3, toward: 'right', wording: 'round to the front' }],

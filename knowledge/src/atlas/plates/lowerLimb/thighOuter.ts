@@ -66,7 +66,11 @@ export function createThighOuterPlate(): Plate {
     landmarks,
     scales: { thigh: { from: landmarks.hipBone, to: landmarks.kneeSide, cun: 19 } },
     placements: {
-      GB31: placeAt(landmarks.fingertip, { landmarks: [landmarks.band] }),
+      GB31: placeAt(
+        landmarks.fingertip,
+        'Under the tip of your middle finger, just behind the firm band.',
+        { landmarks: [landmarks.band] },
+      ),
       '88.25': placeBetween(landmarks.hipBone, landmarks.kneeSide, [1, 2]),
     },
   };

@@ -85,32 +85,52 @@ export function createForearmInnerPlate(): Plate {
     title: 'Inner forearm',
     caption: 'Left forearm, inner side, palm up.',
     viewBox: createViewBox(490),
-    locator: { side: 'front', position: [238, 240] },
+    locator: { side: 'front', position: [225, 240] },
     layers: transformLayers(createLayers(), transform),
     landmarks,
     scales: { centre, radial, ulnar },
     placements: {
       HT6: placeAlong(ulnar, 0.5, besideUlnarTendon),
-      HT7: placeAt(landmarks.wristCreaseUlnar, besideUlnarTendon),
+      HT7: placeAt(
+        landmarks.wristCreaseUlnar,
+        'On the wrist crease, just inside the tendon on the little-finger side.',
+        besideUlnarTendon,
+      ),
       HT5: placeAlong(ulnar, 1, besideUlnarTendon),
-      HT3: placeAt(landmarks.elbowCreaseUlnar, {
-        landmarks: [landmarks.innerElbowBone],
-        posture: 'Bend your elbow to see where the crease ends.',
-      }),
-      LU5: placeAt(landmarks.elbowCreaseRadial, {
-        landmarks: [landmarks.bicepsTendon],
-        posture: 'Bend your elbow a little to raise the tendon.',
-      }),
+      HT3: placeAt(
+        landmarks.elbowCreaseUlnar,
+        'At the inner end of the elbow crease, just in front of the inner elbow bone.',
+        {
+          landmarks: [landmarks.innerElbowBone],
+          posture: 'Bend your elbow to see where the crease ends.',
+        },
+      ),
+      LU5: placeAt(
+        landmarks.elbowCreaseRadial,
+        'On the elbow crease, on the thumb side of the biceps tendon.',
+        {
+          landmarks: [landmarks.bicepsTendon],
+          posture: 'Bend your elbow a little to raise the tendon.',
+        },
+      ),
       LU6: placeAlong(radial, 7),
       LU7: placeFrom(
         landmarks.wristEdge,
         [{ scale: radial, cun: 1.5, toward: landmarks.radialEdge, wording: 'up the thumb side' }],
         { landmarks: [landmarks.radialStyloid] },
       ),
-      LU9: placeAt(landmarks.wristCreaseRadial, { landmarks: [landmarks.thumbTendon] }),
+      LU9: placeAt(
+        landmarks.wristCreaseRadial,
+        'On the wrist crease, just inside the thumb tendon.',
+        { landmarks: [landmarks.thumbTendon] },
+      ),
       PC4: placeAlong(centre, 5, { posture: betweenTendons.posture }),
       PC6: placeAlong(centre, 2, betweenTendons),
-      PC7: placeAt(landmarks.wristCrease, betweenTendons),
+      PC7: placeAt(
+        landmarks.wristCrease,
+        'On the wrist crease, between the two central tendons.',
+        betweenTendons,
+      ),
     },
   };
 }

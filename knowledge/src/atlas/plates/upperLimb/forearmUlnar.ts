@@ -48,7 +48,7 @@ export function createForearmUlnarPlate(): Plate {
     title: 'Edge of the forearm',
     caption: 'Left forearm, little-finger edge, elbow bent and palm towards you.',
     viewBox: createViewBox(470),
-    locator: { side: 'back', position: [86, 240] },
+    locator: { side: 'back', position: [99, 240] },
     layers: transformLayers(createLayers(), transform),
     landmarks,
     scales: { fromWrist, fromElbow },

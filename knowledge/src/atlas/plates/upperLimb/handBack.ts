@@ -63,7 +63,7 @@ export function createHandBackPlate(): Plate {
     title: 'Back of the hand',
     caption: 'Right hand, back towards you, fingers spread.',
     viewBox: createViewBox(385),
-    locator: { side: 'back', position: [257, 298] },
+    locator: { side: 'back', position: [234, 298] },
     layers: [
       { role: 'skin', paths: [traceCurve(HAND_AND_WRIST_OUTLINE)] },
       { role: 'bone', paths: [...traceHandBones(), ...traceBentArmBones()] },
@@ -73,15 +73,37 @@ export function createHandBackPlate(): Plate {
     scales: { thumb: THUMB_WIDTH },
     placements: {
       LI4: placeBetween(landmarks.indexKnuckle, landmarks.indexBoneBase, [1, 2]),
-      LI5: placeAt(landmarks.snuffbox, { posture: 'Lift your thumb to deepen the hollow.' }),
-      LU11: placeAt(landmarks.thumbNailCorner),
-      SI1: placeAt(landmarks.littleNailCorner),
-      SI3: placeAt(landmarks.handEdgeHollow, {
-        landmarks: [landmarks.littleKnuckle],
-        posture: LOOSE_FIST,
-      }),
-      TE3: placeAt(landmarks.fourthGap, { landmarks: [fourthKnuckleGap], posture: LOOSE_FIST }),
-      TE4: placeAt(fourthGapAtWrist, { landmarks: [landmarks.fingerTendons] }),
+      LI5: placeAt(
+        landmarks.snuffbox,
+        'At the wrist, in the hollow between the two thumb tendons.',
+        { posture: 'Lift your thumb to deepen the hollow.' },
+      ),
+      LU11: placeAt(
+        landmarks.thumbNailCorner,
+        'Just beside the base of the thumbnail, at the corner away from the fingers.',
+      ),
+      SI1: placeAt(
+        landmarks.littleNailCorner,
+        'Just beside the base of the little fingernail, at its outer corner.',
+      ),
+      SI3: placeAt(
+        landmarks.handEdgeHollow,
+        'In the dip on the edge of the hand, on the wrist side of the little-finger knuckle.',
+        {
+          landmarks: [landmarks.littleKnuckle],
+          posture: LOOSE_FIST,
+        },
+      ),
+      TE3: placeAt(
+        landmarks.fourthGap,
+        'In the dip between the bones, on the wrist side of the ring and little knuckles.',
+        { landmarks: [fourthKnuckleGap], posture: LOOSE_FIST },
+      ),
+      TE4: placeAt(
+        fourthGapAtWrist,
+        'On the wrist crease, on the little-finger side of the finger tendons.',
+        { landmarks: [landmarks.fingerTendons] },
+      ),
       '22.08': placeOnHandEdge(2.5),
       '22.09': placeOnHandEdge(1.5),
       '22.03': placeInGap(secondKnuckleGap, secondGapAtWrist, 0.5),
@@ -97,10 +119,14 @@ export function createHandBackPlate(): Plate {
         ],
         { landmarks: [landmarks.thumbWeb], posture: LOOSE_FIST },
       ),
-      '22.05': placeAt(landmarks.boneJunction, {
-        landmarks: [landmarks.thumbWeb],
-        posture: LOOSE_FIST,
-      }),
+      '22.05': placeAt(
+        landmarks.boneJunction,
+        'Back from the thumb web, in the angle where the thumb and index-finger bones meet.',
+        {
+          landmarks: [landmarks.thumbWeb],
+          posture: LOOSE_FIST,
+        },
+      ),
       '22.06': placeInGap(fourthKnuckleGap, fourthGapAtWrist, 0.5),
       '22.07': placeInGap(fourthKnuckleGap, fourthGapAtWrist, 1.5),
       'EX-UE7': combinePlacements([

@@ -6,11 +6,11 @@ import { createHandBackPlate } from './handBack';
 import { createPalmPlate } from './palm';
 import { createShoulderPlate } from './shoulder';
 
-export const upperLimbPlateFactories: (() => Plate)[] = [
-  createShoulderPlate,
-  createForearmInnerPlate,
-  createForearmOuterPlate,
-  createForearmUlnarPlate,
-  createPalmPlate,
-  createHandBackPlate,
-];
+export const upperLimbPlateFactories: Record<string, () => Plate> = {
+  shoulder: createShoulderPlate,
+  'forearm-inner': createForearmInnerPlate,
+  'forearm-outer': createForearmOuterPlate,
+  'forearm-ulnar': createForearmUlnarPlate,
+  palm: createPalmPlate,
+  'hand-back': createHandBackPlate,
+};

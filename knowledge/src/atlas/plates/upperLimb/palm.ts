@@ -1,13 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceCurve } from '../../paths';
-import {
-  combinePlacements,
-  defineLandmarks,
-  placeAt,
-  placeBetween,
-  placeEvenly,
-  placeFrom,
-} from '../../placements';
+import { defineLandmarks, placeAt, placeBetween, placeEvenly, placeFrom } from '../../placements';
 import type { Placement, Plate } from '../../types';
 import {
   createPalmSurfaceLayers,
@@ -53,7 +46,7 @@ export function createPalmPlate(): Plate {
     title: 'Palm',
     caption: 'Left hand, palm towards you, fingers spread.',
     viewBox: createViewBox(390),
-    locator: { side: 'front', position: [257, 298] },
+    locator: { side: 'front', position: [234, 298] },
     layers: [
       { role: 'skin', paths: [traceCurve(HAND_AND_WRIST_OUTLINE)] },
       { role: 'bone', paths: traceMetacarpals() },
@@ -62,18 +55,27 @@ export function createPalmPlate(): Plate {
     landmarks,
     scales: { thumb: THUMB_WIDTH },
     placements: {
-      PC8: placeAt(landmarks.secondGap, {
-        landmarks: [landmarks.middleKnuckle],
-        posture: 'Curl your fingers: the middle fingertip lands on the spot.',
-      }),
-      HT8: placeAt(landmarks.fourthGap, {
-        landmarks: [landmarks.littleKnuckle],
-        posture: 'Curl your fingers: the little fingertip lands on the spot.',
-      }),
-      LU10: placeBetween(landmarks.thumbKnuckle, landmarks.thumbBoneBase, [1, 2]),
-      'EX-UE10': combinePlacements(
-        [littleJoint, ringJoint, middleJoint, indexJoint].map((joint) => placeAt(joint)),
+      PC8: placeAt(
+        landmarks.secondGap,
+        'In the gap between the index and middle-finger bones, on the wrist side of the knuckles.',
+        {
+          landmarks: [landmarks.middleKnuckle],
+          posture: 'Curl your fingers: the middle fingertip lands on the spot.',
+        },
       ),
+      HT8: placeAt(
+        landmarks.fourthGap,
+        'In the gap between the ring and little-finger bones, on the wrist side of the knuckles.',
+        {
+          landmarks: [landmarks.littleKnuckle],
+          posture: 'Curl your fingers: the little fingertip lands on the spot.',
+        },
+      ),
+      LU10: placeBetween(landmarks.thumbKnuckle, landmarks.thumbBoneBase, [1, 2]),
+      'EX-UE10': {
+        ...placeAt(indexJoint, 'One spot on each finger, at the centre of its middle crease.'),
+        dots: [indexJoint, middleJoint, ringJoint, littleJoint].map(({ position }) => position),
+      },
       '11.17': placeEvenly(landmarks.indexMiddleCrease, landmarks.indexBaseCrease, 2),
       '11.27': placeEvenly(landmarks.thumbCrease, landmarks.thumbBaseCrease, 5),
       '22.01': placeFromWeb(1),
@@ -81,7 +83,9 @@ export function createPalmPlate(): Plate {
       '22.11': {
         ...placeOnThumbBone(1),
         dots: [2, 1.5, 1].flatMap((cun) => placeOnThumbBone(cun).dots),
-        posture: 'Relax the thumb: the three spots lie half a cun apart along its bone.',
+        description:
+          'Three spots, half a cun apart. The first is 1 cun (about 1 thumb width) towards the wrist from the head of the thumb bone.',
+        posture: 'Relax the thumb.',
       },
     },
   };

@@ -70,8 +70,16 @@ export function createShoulderPlate(): Plate {
     scales: { upperArm },
     placements: {
       LI14: placeAlong(upperArm, 7, { landmarks: [landmarks.deltoidTip] }),
-      LI15: placeAt(landmarks.frontHollow, belowShoulderTip),
-      TE14: placeAt(landmarks.backHollow, belowShoulderTip),
+      LI15: placeAt(
+        landmarks.frontHollow,
+        'In the front one of the two hollows under the bony tip of the shoulder.',
+        belowShoulderTip,
+      ),
+      TE14: placeAt(
+        landmarks.backHollow,
+        'In the back one of the two hollows under the bony tip of the shoulder.',
+        belowShoulderTip,
+      ),
       '44.06': placeFrom(landmarks.shoulderTip, [
         { scale: upperArm, cun: 2.5, toward: landmarks.deltoidTip, wording: 'down the arm' },
       ]),
