@@ -111,7 +111,9 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
     1.5,
     'knee-pain elbow-pain wrist-pain ankle-pain hip-pain pain-wandering',
   ),
+  createRule('knee-pain', 'knee-pain', 1.2),
   createRule('neck-pain', 'stiff-neck', 0),
+  createRule('stiff-neck', 'stiff-neck neck-pain', 2, 'after-awkward-sleep'),
   createRule('migraine', 'migraine', 2.5),
   createRule('eczema hives', 'rash', -1.5),
 ];

@@ -1,5 +1,5 @@
 import { groupBy } from '../arrays';
-import { getPhrasesByStem, type Phrase } from './phraseIndex';
+import { findPhrases, type Phrase } from './phraseIndex';
 import type { Term } from './terms';
 import {
   BARE_ADJECTIVES,
@@ -18,6 +18,8 @@ export interface Candidate {
   phrase: Phrase;
   /** The index in the text of each of the phrase's stems. */
   indexes: number[];
+  /** The unmatched content words between the first and last of `indexes`. */
+  skipped: Term[];
   reach: Reach;
   /** Higher for a match that is longer, more compact and in the phrase's own order. */
   quality: number;
@@ -25,8 +27,12 @@ export interface Candidate {
 
 const MAX_SEGMENT_GAP = 3;
 const MAX_SENTENCE_GAP = 4;
-const MAX_TOPIC_DISTANCE = 16;
+/** In terms, with the two distances below added for a boundary between them. */
+const MAX_DISTANCE = 24;
 const SEGMENT_DISTANCE = 3;
+const SENTENCE_DISTANCE = 4;
+/** Bounds the work on repetitive text. */
+const MAX_MENTION_COUNT = 6;
 
 function findNearestIndex(
   terms: readonly Term[],
@@ -35,16 +41,20 @@ function findNearestIndex(
   usedIndexes: readonly number[],
 ): number | undefined {
   let nearest: number | undefined;
-  let minDistance = Infinity;
+  let minDistance = MAX_DISTANCE;
   for (const index of options) {
     if (index > anchor + minDistance) break;
-    const isLaterSentence = terms[index].sentenceIndex > terms[anchor].sentenceIndex;
-    if (index === anchor || isLaterSentence || usedIndexes.includes(index)) continue;
+    if (index === anchor || usedIndexes.includes(index)) continue;
+    const isSameSentence = terms[index].sentenceIndex === terms[anchor].sentenceIndex;
+    if (!isSameSentence && !TOPICS.has(terms[Math.min(index, anchor)].stem)) continue;
     const isSameSegment = terms[index].segmentIndex === terms[anchor].segmentIndex;
-    const distance = Math.abs(index - anchor) + (isSameSegment ? 0 : SEGMENT_DISTANCE);
+    const distance =
+      Math.abs(index - anchor) +
+      (isSameSegment ? 0 : SEGMENT_DISTANCE) +
+      (isSameSentence ? 0 : SENTENCE_DISTANCE);
     if (distance < minDistance) [nearest, minDistance] = [index, distance];
   }
-  return minDistance <= MAX_TOPIC_DISTANCE + SEGMENT_DISTANCE ? nearest : undefined;
+  return nearest;
 }
 
 function hasValidOrder(
@@ -60,16 +70,19 @@ function hasValidOrder(
     if (stem === 'difficult' && isSameSegment) return Math.abs(nextIndex - index) <= 2;
     if (nextIndex < index) return false;
     if (stem !== 'no') return nextIndex - index <= 4;
+    // "No trouble sleeping" is not "no sleep".
+    if (nextIndex > index + 1 && terms[index + 1].stem === 'difficult') return false;
     return terms[nextIndex].isNegated || (isSameSegment && nextIndex - index <= 2);
   });
 }
 
-/** Returns the content words between the first and last of `indexes` that are not matched. */
-export function getSkippedTerms(terms: readonly Term[], indexes: readonly number[]): Term[] {
-  const start = Math.min(...indexes);
-  return terms
-    .slice(start, Math.max(...indexes))
-    .filter(({ stem }, offset) => !indexes.includes(start + offset) && !LIGHT_WORDS.has(stem));
+function getSkippedTerms(terms: readonly Term[], indexes: readonly number[]): Term[] {
+  const skipped: Term[] = [];
+  const end = Math.max(...indexes);
+  for (let index = Math.min(...indexes) + 1; index < end; index++) {
+    if (!indexes.includes(index) && !LIGHT_WORDS.has(terms[index].stem)) skipped.push(terms[index]);
+  }
+  return skipped;
 }
 
 function getReach(matched: readonly Term[], skipped: readonly Term[]): Reach | undefined {
@@ -115,40 +128,32 @@ function createCandidate(
   const isInOrder = sortedIndexes.every((index, position) => index === indexes[position]);
   const quality =
     contentWordCount + 0.1 * indexes.length - 0.6 * skipped.length + (isInOrder ? 0.05 : 0);
-  return { phrase, indexes, reach, quality };
+  return { phrase, indexes, skipped, reach, quality };
 }
 
 /** Returns every place where the words of a phrase occur close together, in any order. */
 export function findCandidates(terms: readonly Term[]): Candidate[] {
   const indexesByStem = groupBy([...terms.keys()], (index) => terms[index].stem);
   const candidates: Candidate[] = [];
-
-  function addCandidates(phrase: Phrase): void {
-    const seenKeys = new Set<string>();
-    phrase.stems.forEach((anchorStem, anchorPosition) => {
-      for (const anchor of indexesByStem.get(anchorStem) ?? []) {
-        const indexes: number[] = [];
-        for (const stem of phrase.stems) {
-          const index =
-            indexes.length === anchorPosition
-              ? anchor
-              : findNearestIndex(terms, indexesByStem.get(stem) ?? [], anchor, indexes);
-          if (index === undefined) break;
-          indexes.push(index);
-        }
-        if (indexes.length < phrase.stems.length) continue;
-        const key = indexes.join();
-        if (seenKeys.has(key)) continue;
-        seenKeys.add(key);
-        const candidate = createCandidate(terms, phrase, indexes);
-        if (candidate) candidates.push(candidate);
+  for (const phrase of findPhrases(new Set(indexesByStem.keys()))) {
+    const occurrences = phrase.stems.map((stem) => indexesByStem.get(stem) ?? []);
+    const anchors = occurrences.reduce((fewest, options) =>
+      options.length < fewest.length ? options : fewest,
+    );
+    const anchorPosition = occurrences.indexOf(anchors);
+    for (const anchor of anchors.slice(0, MAX_MENTION_COUNT)) {
+      const indexes: number[] = [];
+      for (const options of occurrences) {
+        const index =
+          indexes.length === anchorPosition
+            ? anchor
+            : findNearestIndex(terms, options, anchor, indexes);
+        if (index === undefined) break;
+        indexes.push(index);
       }
-    });
-  }
-
-  for (const stem of indexesByStem.keys()) {
-    for (const phrase of getPhrasesByStem().get(stem) ?? []) {
-      if (phrase.stems.every((phraseStem) => indexesByStem.has(phraseStem))) addCandidates(phrase);
+      const candidate =
+        indexes.length === occurrences.length && createCandidate(terms, phrase, indexes);
+      if (candidate) candidates.push(candidate);
     }
   }
   return candidates;

@@ -14,7 +14,9 @@ export interface Finding {
 
 /** Returns the ids of the present symptoms and of every symptom that they imply. */
 export function getPresentIds(findings: readonly Finding[]): Set<string> {
-  return new Set(
-    findings.flatMap(({ symptomId, isPresent }) => (isPresent ? getEntailedIds(symptomId) : [])),
-  );
+  const presentIds = new Set<string>();
+  for (const { symptomId, isPresent } of findings) {
+    if (isPresent) getEntailedIds(symptomId).forEach((id) => presentIds.add(id));
+  }
+  return presentIds;
 }

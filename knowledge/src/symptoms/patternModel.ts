@@ -11,8 +11,8 @@ type Rates = Map<string, number>;
 export interface PatternModel {
   /** The pattern's own signs and those that they imply. */
   listedRates: Rates;
-  /** Every symptom of the vocabulary. */
-  rates: Rates;
+  /** Every symptom of the vocabulary, at its getSymptomIndex. */
+  rates: Float32Array;
 }
 
 const COMPLAINT_RATE = 0.6;
@@ -115,7 +115,7 @@ const getModelLoaders = memoize(() => {
     for (const id of getEntailedIds(pattern.condition.complaintSymptoms[0]))
       rates.set(id, COMPLAINT_RATE);
     for (const id of pattern.condition.complaintSymptoms) raiseRate(rates, id, OTHER_RATE / 2);
-    return { listedRates, rates };
+    return { listedRates, rates: Float32Array.from(rates.values()) };
   }
 
   return new Map(entries.map((entry) => [entry.pattern.id, memoize(() => buildModel(entry))]));
@@ -128,6 +128,12 @@ export function getPatternModel({ id }: Pattern): PatternModel {
   return loadModel();
 }
 
-export function getSymptomRate({ rates }: PatternModel, symptomId: string): number {
-  return rates.get(symptomId) ?? BASE_RATE;
+const getSymptomIndexes = memoize(
+  () => new Map(symptoms.getAll().map(({ id }, index) => [id, index])),
+);
+
+export function getSymptomIndex(symptomId: string): number {
+  const index = getSymptomIndexes().get(symptomId);
+  if (index === undefined) throw new Error(`Unknown symptom id "${symptomId}"`);
+  return index;
 }

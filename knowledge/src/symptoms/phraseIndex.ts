@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays';
+import { groupBy, sortDescending } from '../arrays';
 import { symptoms } from '../library/symptoms';
 import { memoize } from '../memoize';
 import type { Symptom } from '../schemas/symptom';
@@ -11,26 +11,56 @@ export interface Phrase {
   stems: string[];
 }
 
-/** Keyed by each phrase's rarest stem, so that a text has few phrases to try. */
-export const getPhrasesByStem = memoize(() => {
-  const allPhrases = symptoms.getAll().flatMap((symptom) =>
+/** A trie over each phrase's stems, rarest first, so that a text leaves few phrases to try. */
+interface PhraseNode {
+  phrases: Phrase[];
+  children: Map<string, PhraseNode>;
+}
+
+function createNode(): PhraseNode {
+  return { phrases: [], children: new Map() };
+}
+
+const getPhraseTrie = memoize(() => {
+  const phrases = symptoms.getAll().flatMap((symptom) =>
     symptom.phrases.map((text): Phrase => ({
       symptom,
       stems: readTerms(text).map(({ stem }) => stem),
     })),
   );
-  const phrases = [...groupBy(allPhrases, ({ stems }) => stems.join(' ')).values()].map(
-    ([first]) => first,
-  );
   const usesByStem = groupBy(
     phrases.flatMap(({ stems }) => stems),
     (stem) => stem,
   );
-  const countUses = (stem: string): number => usesByStem.get(stem)?.length ?? 0;
-  return groupBy(phrases, ({ stems }) =>
-    stems.reduce((rarest, stem) => (countUses(stem) < countUses(rarest) ? stem : rarest), stems[0]),
-  );
+  const root = createNode();
+  // Synonyms reduce many phrases to the same stems.
+  for (const [phrase] of groupBy(phrases, ({ stems }) => stems.join(' ')).values()) {
+    let node = root;
+    for (const stem of sortDescending(
+      phrase.stems,
+      (value) => -(usesByStem.get(value)?.length ?? 0),
+    )) {
+      const child = node.children.get(stem) ?? createNode();
+      node.children.set(stem, child);
+      node = child;
+    }
+    node.phrases.push(phrase);
+  }
+  return root;
 });
+
+/** Returns the phrases whose stems are all among `stems`. */
+export function findPhrases(stems: ReadonlySet<string>): Phrase[] {
+  const phrases: Phrase[] = [];
+  function visitNode(node: PhraseNode | undefined, stem: string): void {
+    if (!node || !stems.has(stem)) return;
+    for (const phrase of node.phrases) phrases.push(phrase);
+    node.children.forEach(visitNode);
+  }
+  const { children } = getPhraseTrie();
+  for (const stem of stems) visitNode(children.get(stem), stem);
+  return phrases;
+}
 
 export const getTypoCorrector = memoize((): CorrectWord => {
   const vocabulary = splitWords(

@@ -1,9 +1,9 @@
 import { sortDescending, sumBy } from '../arrays';
 import type { Condition, Pattern } from '../schemas/condition';
-import type { Finding } from './findings';
-import { getPatternModel, getSymptomRate } from './patternModel';
+import { getPresentIds, type Finding } from './findings';
+import { getPatternModel, getSymptomIndex } from './patternModel';
 import type { Subject } from './readSubject';
-import { getEntailedIds, getSimilarIds } from './relations';
+import { getSimilarIds } from './relations';
 import { scoreComplaints } from './scoreComplaints';
 
 export interface RankedPattern {
@@ -20,7 +20,11 @@ export interface RankedCondition {
   patterns: RankedPattern[];
 }
 
-type Evidence = Required<Pick<Finding, 'symptomId' | 'isPresent' | 'weight'>>;
+interface Evidence {
+  symptomIndex: number;
+  isPresent: boolean;
+  weight: number;
+}
 
 const MAX_CONDITION_COUNT = 6;
 const IMPLIED_WEIGHT = 0.4;
@@ -37,31 +41,30 @@ const CONDITION_FIT_SCALE = 0.5;
 const GENERALITY_SCALE = 1.6;
 
 function collectEvidence(findings: readonly Finding[]): Evidence[] {
-  const presentIds = new Set(
+  const reportedIds = new Set(
     findings.filter(({ isPresent }) => isPresent).map(({ symptomId }) => symptomId),
   );
   const evidence = new Map<string, Evidence>();
+  const setEvidence = (symptomId: string, isPresent: boolean, weight: number): void => {
+    evidence.set(symptomId, { symptomIndex: getSymptomIndex(symptomId), isPresent, weight });
+  };
   for (const { symptomId, isPresent, weight = 1 } of findings) {
-    const similarCount = getSimilarIds(symptomId).filter((id) => presentIds.has(id)).length;
-    evidence.set(symptomId, {
-      symptomId,
-      isPresent,
-      weight: weight / (1 + REDUNDANCY_DISCOUNT * similarCount),
-    });
+    const similarCount = getSimilarIds(symptomId).filter((id) => reportedIds.has(id)).length;
+    setEvidence(symptomId, isPresent, weight / (1 + REDUNDANCY_DISCOUNT * similarCount));
   }
-  for (const symptomId of [...presentIds].flatMap(getEntailedIds)) {
-    if (!presentIds.has(symptomId))
-      evidence.set(symptomId, { symptomId, isPresent: true, weight: IMPLIED_WEIGHT });
+  for (const symptomId of getPresentIds(findings)) {
+    if (!reportedIds.has(symptomId)) setEvidence(symptomId, true, IMPLIED_WEIGHT);
   }
   return [...evidence.values()];
 }
 
 function getLogLikelihood(pattern: Pattern, evidence: readonly Evidence[]): number {
-  const model = getPatternModel(pattern);
-  return sumBy(evidence, ({ symptomId, isPresent, weight }) => {
-    const rate = getSymptomRate(model, symptomId);
-    return weight * Math.log(isPresent ? rate : 1 - rate);
-  });
+  const { rates } = getPatternModel(pattern);
+  let total = 0;
+  for (const { symptomIndex, isPresent, weight } of evidence) {
+    total += weight * Math.log(isPresent ? rates[symptomIndex] : 1 - rates[symptomIndex]);
+  }
+  return total;
 }
 
 function getLogSumExp(scores: readonly number[]): number {

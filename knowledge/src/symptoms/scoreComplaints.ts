@@ -3,7 +3,7 @@ import { conditions, isPediatric } from '../library/conditions';
 import { memoize } from '../memoize';
 import type { Condition } from '../schemas/condition';
 import { BACKGROUND_COMPLAINT_IDS, COMPLAINT_RULES, type ComplaintRule } from './complaintRules';
-import type { Finding } from './findings';
+import { getPresentIds, type Finding } from './findings';
 import { isChild, type Subject } from './readSubject';
 import { getEntailedIds } from './relations';
 
@@ -61,7 +61,7 @@ export function scoreComplaints(
   subject: Subject,
 ): Map<Condition, number> {
   const presentFindings = findings.filter(({ isPresent }) => isPresent);
-  const presentIds = presentFindings.flatMap(({ symptomId }) => getEntailedIds(symptomId));
+  const presentIds = [...getPresentIds(findings)];
   const isApplicable = ({ symptomId, condition, companionIds, appliesTo }: Cue): boolean =>
     isPossible(condition, subject) &&
     (appliesTo?.(subject) ?? true) &&

@@ -1,6 +1,6 @@
 import { groupBy, sortDescending } from '../arrays';
 import { createWordSet } from '../text/wordSet';
-import { getSkippedTerms, REACHES, type Candidate } from './findCandidates';
+import { REACHES, type Candidate } from './findCandidates';
 import type { Term } from './terms';
 import { LIGHT_WORDS, SHAREABLE_WORDS, SUBJECTS } from './wordClasses';
 
@@ -65,15 +65,19 @@ export function selectMatches(
   candidates: readonly Candidate[],
 ): Candidate[] {
   const usedIndexes = new Set<number>();
-  const reservedIndexes = new Set<number>();
   const isSubject = (index: number): boolean => SUBJECTS.has(terms[index].stem);
-  const subjectsBySegment = groupBy(
-    [...terms.keys()].filter(isSubject),
-    (index) => terms[index].segmentIndex,
+  const allSubjectIndexes = [...terms.keys()].filter(isSubject);
+  // "My back is fine" rules the back out of every match.
+  const reservedIndexes = new Set(
+    allSubjectIndexes.filter((index) => terms[index + 1]?.stem === 'fine'),
   );
+  const subjectsBySegment = groupBy(allSubjectIndexes, (index) => terms[index].segmentIndex);
+
+  const hasOwnSubject = (index: number): boolean =>
+    subjectsBySegment.has(terms[index].segmentIndex);
 
   /** True when a subject would take a description that belongs to another subject. */
-  function isMisattached({ indexes }: Candidate): boolean {
+  function isMisattached({ indexes, skipped }: Candidate): boolean {
     const subjectIndexes = indexes.filter(isSubject);
     if (subjectIndexes.length === 0) return false;
     const subjectIndex = Math.min(...subjectIndexes);
@@ -82,8 +86,6 @@ export function selectMatches(
     const isInSegment = (term?: Term): boolean =>
       term?.segmentIndex === terms[subjectIndex].segmentIndex;
     const outsideIndexes = indexes.filter((index) => !isInSegment(terms[index]));
-    const hasOwnSubject = (index: number): boolean =>
-      subjectsBySegment.has(terms[index].segmentIndex);
 
     // In "I'm pale, my tongue is red", the tongue starts a new statement.
     const startsStatement =
@@ -97,42 +99,43 @@ export function selectMatches(
     if (subjectIndexes.some((index) => !usedIndexes.has(index))) return false;
     return (
       outsideIndexes.some(hasOwnSubject) ||
-      getSkippedTerms(terms, indexes).some((term) => SUBJECTS.has(term.stem) && !isInSegment(term))
+      skipped.some((term) => SUBJECTS.has(term.stem) && !isInSegment(term))
+    );
+  }
+
+  function hasUnusedWord(candidate: Candidate): boolean {
+    const { indexes, reach } = candidate;
+    return indexes.some(
+      (index) =>
+        !usedIndexes.has(index) &&
+        isClaimed(candidate, terms[index]) &&
+        !LIGHT_WORDS.has(terms[index].stem) &&
+        (reach !== 'topic' || index > Math.min(...indexes)),
     );
   }
 
   function isAcceptable(candidate: Candidate): boolean {
-    const { indexes, reach } = candidate;
+    const { indexes, reach, skipped } = candidate;
     if (indexes.some((index) => reservedIndexes.has(index))) return false;
-    if (
+    // In "burning stomach pain", "burning" describes both the stomach and the pain.
+    const isPainModifier =
       isPainQuality(candidate) &&
       reach === 'segment' &&
-      getSkippedTerms(terms, indexes).every(({ stem }) => SUBJECTS.has(stem))
-    )
-      return true;
-    const ownIndexes =
-      reach === 'topic' ? indexes.filter((index) => index > Math.min(...indexes)) : indexes;
-    if (
-      ownIndexes.every(
-        (index) =>
-          usedIndexes.has(index) ||
-          !isClaimed(candidate, terms[index]) ||
-          LIGHT_WORDS.has(terms[index].stem),
-      )
-    )
-      return false;
-    if (
-      reach === 'sentence' &&
-      isCircumstance(candidate) &&
-      getSkippedTerms(terms, indexes).length > MAX_CIRCUMSTANCE_GAP
-    )
-      return false;
-    if (reach === 'topic') return !subjectsBySegment.has(terms[ownIndexes[0]].segmentIndex);
-    return reach !== 'sentence' || !isMisattached(candidate);
+      skipped.every(({ stem }) => SUBJECTS.has(stem));
+    if (!isPainModifier && !hasUnusedWord(candidate)) return false;
+    if (reach === 'topic') return !hasOwnSubject(Math.max(...indexes));
+    if (reach !== 'sentence') return true;
+    if (isCircumstance(candidate) && skipped.length > MAX_CIRCUMSTANCE_GAP) return false;
+    if (isPainQuality(candidate) && hasOwnSubject(Math.max(...indexes))) return false;
+    return !isMisattached(candidate);
   }
 
   const accepted: Candidate[] = [];
-  for (const candidate of sortDescending(candidates, getPriority)) {
+  const prioritised = candidates.map((candidate) => ({
+    candidate,
+    priority: getPriority(candidate),
+  }));
+  for (const { candidate } of sortDescending(prioritised, ({ priority }) => priority)) {
     if (!isAcceptable(candidate)) continue;
     accepted.push(candidate);
     for (const index of candidate.indexes) {

@@ -1,6 +1,6 @@
 import { MAX_CHOICE_COUNT } from '@fragrant-path/knowledge/api/limits';
 import { isPediatric } from '@fragrant-path/knowledge/library/conditions';
-import { symptoms } from '@fragrant-path/knowledge/library/symptoms';
+import type { Symptom } from '@fragrant-path/knowledge/schemas/symptom';
 import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { getPresentIds } from '@fragrant-path/knowledge/symptoms/findings';
 import { isChild, type Subject } from '@fragrant-path/knowledge/symptoms/readSubject';
@@ -21,6 +21,7 @@ export const UNOFFERED_IDS = createWordSet(
   'chest-pain chest-pain-to-back facial-droop fainting black-stools',
 );
 
+// Each lists symptom ids and group ids.
 const FEMALE_ONLY = createWordSet(
   'periods pregnancy better-passing-clots better-once-period-starts worse-during-period polycystic-ovaries endometriosis excess-hair',
 );
@@ -52,13 +53,17 @@ export function isAboutChild(subject: Subject, condition: Condition): boolean {
   return isChild(subject) || isPediatric(condition);
 }
 
-/** False for a symptom of the other sex or another age. Sex-specific ones need a known sex. */
-export function suitsSubject(symptomId: string, subject: Subject, condition: Condition): boolean {
-  const { group } = symptoms.getById(symptomId);
-  const isIn = (ids: ReadonlySet<string>): boolean => ids.has(symptomId) || ids.has(group);
+/** Creates a test that rejects symptoms of another age or sex. Sex-specific ones need a known sex. */
+export function createSubjectFilter(
+  subject: Subject,
+  condition: Condition,
+): (symptom: Symptom) => boolean {
   const sex = subject.sex ?? condition.sex;
-  if ((isIn(FEMALE_ONLY) && sex !== 'female') || (isIn(MALE_ONLY) && sex !== 'male')) return false;
-  if (symptomId === 'older-age' && (subject.ageYears ?? MIN_OLDER_AGE) < MIN_OLDER_AGE)
-    return false;
-  return !isIn(isAboutChild(subject, condition) ? ADULT_ONLY : CHILD_ONLY);
+  const excluded = new Set([
+    ...(sex === 'female' ? [] : FEMALE_ONLY),
+    ...(sex === 'male' ? [] : MALE_ONLY),
+    ...(isAboutChild(subject, condition) ? ADULT_ONLY : CHILD_ONLY),
+    ...((subject.ageYears ?? MIN_OLDER_AGE) < MIN_OLDER_AGE ? ['older-age'] : []),
+  ]);
+  return ({ id, group }) => !excluded.has(id) && !excluded.has(group);
 }

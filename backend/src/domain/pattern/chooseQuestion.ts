@@ -1,11 +1,15 @@
 import { removeDuplicates, sortDescending, sumBy } from '@fragrant-path/knowledge/arrays';
 import { symptomGroups, symptoms } from '@fragrant-path/knowledge/library/symptoms';
-import { getPatternModel, getSymptomRate } from '@fragrant-path/knowledge/symptoms/patternModel';
+import {
+  getPatternModel,
+  getSymptomIndex,
+  type PatternModel,
+} from '@fragrant-path/knowledge/symptoms/patternModel';
 import {
   createOpenSymptomFilter,
   isAboutChild,
   MAX_CHIP_COUNT,
-  suitsSubject,
+  createSubjectFilter,
   type Question,
 } from './chips';
 import type { Hypothesis } from './hypotheses';
@@ -18,34 +22,47 @@ interface Chip {
   gain: number;
 }
 
+interface Contender {
+  model: PatternModel;
+  /** Sums to 1 over the contenders. */
+  weight: number;
+}
+
 const MAX_HYPOTHESIS_COUNT = 12;
 /** Below 1, this keeps the leader's rivals in view when choosing what to ask. */
 const FLATTENING_EXPONENT = 0.6;
 /** A question on one topic reads better, so a mixed one must be this much more informative. */
 const MIXED_QUESTION_DISCOUNT = 0.7;
 
-function getEntropy(rate: number): number {
-  return -rate * Math.log(rate) - (1 - rate) * Math.log(1 - rate);
+/** Approximates the information in an answer by the share of its variance that the pattern explains. */
+function getGain(contenders: readonly Contender[], symptomIndex: number): number {
+  let mean = 0;
+  let meanSquare = 0;
+  for (const { model, weight } of contenders) {
+    mean += weight * model.rates[symptomIndex];
+    meanSquare += weight * model.rates[symptomIndex] ** 2;
+  }
+  return (meanSquare - mean ** 2) / (mean * (1 - mean));
 }
 
-/** Ranks the open symptoms by the information that an answer gives about the pattern. */
+/** Ranks the open symptoms by how well an answer would separate the leading patterns. */
 function rankChips(hypotheses: readonly Hypothesis[], transcript: Transcript): Chip[] {
-  const contenders = hypotheses.slice(0, MAX_HYPOTHESIS_COUNT).map(({ pattern, probability }) => ({
+  const leaders = hypotheses.slice(0, MAX_HYPOTHESIS_COUNT);
+  const totalWeight = sumBy(leaders, ({ probability }) => probability ** FLATTENING_EXPONENT);
+  const contenders = leaders.map(({ pattern, probability }) => ({
     model: getPatternModel(pattern),
-    weight: probability ** FLATTENING_EXPONENT,
+    weight: probability ** FLATTENING_EXPONENT / totalWeight,
   }));
-  const totalWeight = sumBy(contenders, ({ weight }) => weight);
+  const listedIds = new Set<string>();
+  for (const { model } of contenders) model.listedRates.forEach((_, id) => listedIds.add(id));
   const isOpen = createOpenSymptomFilter(transcript);
-  const chips = removeDuplicates(contenders.flatMap(({ model }) => [...model.listedRates.keys()]))
-    .filter((id) => isOpen(id) && suitsSubject(id, transcript.subject, hypotheses[0].condition))
-    .map((id) => {
-      const getMean = (transform: (rate: number) => number): number =>
-        sumBy(contenders, ({ model, weight }) => weight * transform(getSymptomRate(model, id))) /
-        totalWeight;
-      const gain = getEntropy(getMean((rate) => rate)) - getMean(getEntropy);
-      return { id, group: symptoms.getById(id).group, gain };
-    });
-  return sortDescending(chips, ({ gain }) => gain);
+  const suitsSubject = createSubjectFilter(transcript.subject, hypotheses[0].condition);
+  const chips = [...listedIds]
+    .filter(isOpen)
+    .map(symptoms.getById)
+    .filter(suitsSubject)
+    .map(({ id, group }) => ({ id, group, gain: getGain(contenders, getSymptomIndex(id)) }));
+  return chips.sort((left, right) => right.gain - left.gain);
 }
 
 /** Returns the question that best separates `hypotheses`, or undefined when none is left. */

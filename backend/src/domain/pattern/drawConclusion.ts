@@ -21,9 +21,10 @@ const CONFIDENCE_THRESHOLDS: readonly {
   minProbability: number;
   minSignCount: number;
 }[] = [
-  { confidence: 'high', minProbability: 0.88, minSignCount: 4 },
+  { confidence: 'high', minProbability: 0.9, minSignCount: 5 },
+  { confidence: 'high', minProbability: 0.95, minSignCount: 4 },
   { confidence: 'medium', minProbability: 0.6, minSignCount: 3 },
-  { confidence: 'low', minProbability: 0.25, minSignCount: 2 },
+  { confidence: 'low', minProbability: 0.2, minSignCount: 2 },
   { confidence: 'low', minProbability: 0.45, minSignCount: 1 },
 ];
 
