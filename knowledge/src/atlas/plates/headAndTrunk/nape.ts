@@ -13,7 +13,7 @@ import { createBackLayers } from './backArtwork';
 import { annotateLevels, defineBackScale, defineGapBelow, defineSpinousProcess } from './spine';
 
 export function createNapePlate(): Plate {
-  const transform = createTransform({ origin: [160, 0], target: [160, 22], scale: 1.06 });
+  const transform = createTransform({ origin: [160, 0], target: [160, 22], scale: 1.16 });
   const landmarks = {
     ...defineLandmarks(
       {
@@ -35,7 +35,7 @@ export function createNapePlate(): Plate {
     id: 'nape',
     title: 'Nape and shoulders',
     caption: 'Neck and shoulders from behind. C7 is the big bump at the base of the neck.',
-    viewBox: createViewBox(320),
+    viewBox: createViewBox(340),
     locator: { side: 'back', position: [160, 90] },
     layers: transformLayers(createBackLayers(), transform),
     landmarks,
