@@ -96,14 +96,18 @@ describe('createTypoCorrector', () => {
     ['chets', 'chest'],
     ['vommiting', 'vomit'],
     ['bleedin', 'bleeding'],
+    ['strpke', 'stroke'],
     ['eucaliptis', 'eucalyptus'],
   ])('corrects "%s" to "%s"', (word, expected) => {
     expect(correctWord(word)).toBe(expected);
   });
 
-  test.each(['paint', 'strike', 'cheat', 'blend', 'pan', 'pains'])('keeps "%s"', (word) => {
-    expect(correctWord(word)).toBe(word);
-  });
+  test.each(['paint', 'strike', 'cheat', 'blend', 'pan', 'pains', 'painted', 'chelst'])(
+    'keeps "%s"',
+    (word) => {
+      expect(correctWord(word)).toBe(word);
+    },
+  );
 });
 
 describe('createConceptMatcher', () => {
@@ -115,6 +119,8 @@ describe('createConceptMatcher', () => {
     ['lost ~ voice', 'lost most of my voice', true],
     ['lost ~ voice', 'lost it, voice too', false],
     ['not sleep', 'not sleeping', true],
+    ['went stiff', 'went completely stiff', true],
+    ['went stiff', 'went home stiff', false],
     ['=fit', 'fitting', false],
     ['temp of? #38-43', 'temp 38.5', true],
     ['temp of? #38-43', 'temp of 37', false],
@@ -123,6 +129,15 @@ describe('createConceptMatcher', () => {
     expect(
       createConceptMatcher([{ id: 'sample', phrases: [phrase] }])(text).isAffirmed('sample'),
     ).toBe(expected);
+  });
+
+  test('matches a phrase whose later slot refers to a nested concept', () => {
+    const matchConcepts = createConceptMatcher([
+      { id: 'sore-joint', phrases: ['sore @joint'] },
+      { id: 'joint', phrases: ['@knee|elbow'] },
+      { id: 'knee', phrases: ['knee'] },
+    ]);
+    expect(matchConcepts('sore knees').isAffirmed('sore-joint')).toBe(true);
   });
 
   test('an exception discards only the match that it overlaps', () => {

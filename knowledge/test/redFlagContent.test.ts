@@ -1,7 +1,9 @@
+import weights from '../content/red-flag-weights.json';
 import { getRedFlagAdvice } from '../src/redFlags/advice';
 import { listConditionIds } from '../src/redFlags/evaluateRule';
-import { AGE_BANDS, findRedFlags } from '../src/redFlags/findRedFlags';
+import { findRedFlags } from '../src/redFlags/findRedFlags';
 import { RED_FLAG_KINDS } from '../src/redFlags/kinds';
+import { AGE_BANDS } from '../src/redFlags/readMessage';
 import { conceptSchema, redFlagAdviceSchema, redFlagRuleSetSchema } from '../src/schemas/redFlag';
 import { listPhraseWords } from '../src/text/parsePhrase';
 import { tokenizeText } from '../src/text/tokenizeText';
@@ -18,7 +20,7 @@ const referencedIds = [
   ...concepts.flatMap((concept) => concept.overriddenBy ?? []),
   ...ruleSets.flatMap((ruleSet) => ruleSet.mentionConceptId ?? []),
   ...ruleSets
-    .flatMap((ruleSet) => ruleSet.rules)
+    .flatMap((ruleSet) => ruleSet.rules.concat(ruleSet.fallbackRule ?? []))
     .flatMap((rule) => rule.split(' + '))
     .flatMap(listConditionIds),
 ];
@@ -46,6 +48,11 @@ describe('red-flag content', () => {
   test('every red-flag concept is used', () => {
     const ids = readContent('red-flag-concepts').map((concept) => concept.id);
     expect(ids.filter((id) => !referencedIds.includes(id))).toEqual([]);
+  });
+
+  test('every concept with a risk weight exists', () => {
+    const weightedIds = Object.keys(weights).flatMap((feature) => feature.match(/(?<=^@).+/) ?? []);
+    expect(weightedIds.filter((id) => !conceptIds.includes(id) && !AGE_BANDS.has(id))).toEqual([]);
   });
 
   test('phrases use only words that the tokeniser can produce', () => {

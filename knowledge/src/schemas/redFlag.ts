@@ -25,6 +25,8 @@ export const redFlagRuleSetSchema = z.strictObject({
   id: z.enum(RED_FLAG_KINDS),
   /** Any one rule raises the flag. */
   rules: z.array(ruleSchema).min(1),
+  /** Selects this kind for a message that no rule flags but whose risk score is high. */
+  fallbackRule: ruleSchema.optional(),
   /** A concept whose mention raises a denied flag when no rule holds. */
   mentionConceptId: slugSchema.optional(),
 });

@@ -9,11 +9,11 @@ import {
   getSequences,
   isNumberToken,
 } from './phraseIndex';
-import { stemWord } from './stemWord';
 import { tokenizeText, type Token } from './tokenizeText';
 import { createTypoCorrector } from './typoCorrector';
 
 export interface ConceptMatches {
+  tokens: readonly Token[];
   /** The concepts whose words may occur in the text. No other concept can be mentioned. */
   candidateIds: string[];
   /** True when the text has the concept and does not deny it. */
@@ -61,15 +61,15 @@ export function createConceptMatcher(
     const spansByConcept = new Map<string, Span[]>();
 
     function matchTerm(term: Term): readonly Span[] {
+      if (!termFilter.hasHash(term.hash)) return NO_SPANS;
       if (term.type === 'number') {
         return numberSpans.filter(
           ({ token }) => Number(token.word) >= term.min && Number(token.word) <= term.max,
         );
       }
-      if (term.type === 'concept') return matchConcept(term.value);
-      if (term.type === 'stem') return spansByStem.get(term.value) ?? NO_SPANS;
-      const stemSpans = spansByStem.get(stemWord(term.value));
-      return stemSpans?.filter(({ token }) => token.word === term.value) ?? NO_SPANS;
+      if (term.type === 'concept') return matchConcept(term.conceptId);
+      const spans = spansByStem.get(term.stem) ?? [];
+      return term.exactForm ? spans.filter(({ token }) => token.word === term.exactForm) : spans;
     }
 
     function matchConcept(conceptId: string): readonly Span[] {
@@ -106,6 +106,7 @@ export function createConceptMatcher(
     }
 
     return {
+      tokens,
       candidateIds: [...phrasesByConcept.keys()],
       isAffirmed,
       isMentioned: (conceptId) => matchConcept(conceptId).length > 0,

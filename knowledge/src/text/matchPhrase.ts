@@ -21,6 +21,9 @@ const MAX_PROXIMITY_WORD_COUNT = 4;
 const FILLER_WORDS = createWordSet(`a an the my his her their of in on at is are was has have been
   it its there really very so just all now still quite like`);
 const MAX_FILLER_WORD_COUNT = 3;
+/** These can also stand between adjacent slots: "went completely stiff" matches "went stiff". */
+const ADVERBS = createWordSet(`really very completely totally suddenly literally actually
+  absolutely properly even bloody fucking`);
 /** "and it is bent" continues the same subject. */
 const ANAPHORS = createWordSet('it its there');
 const COPULAS = createWordSet('is are feels feel looks look has gone went');
@@ -41,11 +44,12 @@ function isSameClause(tokens: readonly Token[], leftIndex: number, rightIndex: n
 
 function isFollowedBy(left: Span, right: Span, maxGap: number, tokens: readonly Token[]): boolean {
   const gap = right.start - left.end - 1;
-  const maxTotalGap = maxGap === 0 ? 0 : maxGap + MAX_FILLER_WORD_COUNT;
-  if (gap < 0 || gap > maxTotalGap || !isSameClause(tokens, left.end, right.start)) return false;
+  if (gap < 0 || gap > maxGap + MAX_FILLER_WORD_COUNT) return false;
+  if (!isSameClause(tokens, left.end, right.start)) return false;
   if (gap <= maxGap) return true;
+  const skippedWords = maxGap === 0 ? ADVERBS : FILLER_WORDS;
   const gapTokens = tokens.slice(left.end + 1, right.start);
-  return gapTokens.filter(({ word }) => !FILLER_WORDS.has(word)).length <= maxGap;
+  return gapTokens.filter(({ word }) => !skippedWords.has(word)).length <= maxGap;
 }
 
 function joinSpans(
@@ -101,6 +105,7 @@ function matchSequence(sequence: Sequence, tokens: readonly Token[], matchTerm: 
     spans = spans && slot.isOptional ? [...spans, ...extendedSpans] : extendedSpans;
     if (spans.length === 0) return spans;
   }
+  if (!sequence.isAtClauseStart && !sequence.isAtClauseEnd) return spans ?? [];
   return (spans ?? []).filter(
     ({ start, end }) =>
       !(sequence.isAtClauseStart && isSameClause(tokens, start - 1, start)) &&

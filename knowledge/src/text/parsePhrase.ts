@@ -7,11 +7,13 @@
 //   a & < b       likewise, but b comes first
 
 import { memoize } from '../memoize';
-import { stemWord } from './stemWord';
+import { getTermKey, hashKey } from './termFilter';
 
+/** `hash` identifies the term's key in a TermFilter. */
 export type Term =
-  | { type: 'stem' | 'word' | 'concept'; value: string }
-  | { type: 'number'; min: number; max: number };
+  | { type: 'word'; hash: number; stem: string; exactForm: string | undefined }
+  | { type: 'concept'; hash: number; conceptId: string }
+  | { type: 'number'; hash: number; min: number; max: number };
 
 export interface Slot {
   /** Each option is a run of adjacent terms. Parsed on first use, as most slots are never reached. */
@@ -33,11 +35,13 @@ const MAX_GAP_WORD_COUNT = 3;
 const MARKERS = ['~', '^', '$', '<'];
 
 function parseTerm(source: string): Term {
-  if (source.startsWith('@')) return { type: 'concept', value: source.slice(1) };
-  if (source.startsWith('=')) return { type: 'word', value: source.slice(1) };
-  if (!source.startsWith('#')) return { type: 'stem', value: stemWord(source) };
+  const exactForm = source.startsWith('=') ? source.slice(1) : undefined;
+  const key = getTermKey(exactForm ?? source);
+  const hash = hashKey(key);
+  if (source.startsWith('@')) return { type: 'concept', hash, conceptId: source.slice(1) };
+  if (!source.startsWith('#')) return { type: 'word', hash, stem: key, exactForm };
   const [min = 0, max = min] = source.slice(1).split('-').map(Number);
-  return { type: 'number', min, max };
+  return { type: 'number', hash, min, max };
 }
 
 /** Returns one sequence for each part of `phrase` between ampersands. */
@@ -69,14 +73,23 @@ export function listPhraseWords(phrase: string): string[] {
   return phrase.replace(/@[a-z-]+/g, '').match(/[a-z]+/g) ?? [];
 }
 
-/** Returns the first term of each option of `slot`, without its "=" prefix. */
-function listFirstTerms(slot: string): string[] {
-  return slot.replace(/=|_[^|]+/g, '').split('|');
+function findLongestTerm(option: string): string {
+  return option
+    .split('_')
+    .reduce((longest, term) => (term.length > longest.length ? term : longest));
 }
 
-/** Returns the terms that a match of `phrase` can start with. */
+/** Returns the longest, and so usually the rarest, term of each option, without any "=" prefix. */
+function listKeyTerms(slot: string): string[] {
+  return slot
+    .replace(/=/g, '')
+    .split('|')
+    .map((option) => (option.includes('_') ? findLongestTerm(option) : option));
+}
+
+/** Returns the key terms of the first slot. A matching text has at least one of them. */
 export function listOpeningTerms(phrase: string): string[] {
-  return listFirstTerms(/[^ ^]+/.exec(phrase)?.[0] ?? '');
+  return listKeyTerms(/[^ ^]+/.exec(phrase)?.[0] ?? '');
 }
 
 /** Returns one list of terms per required slot. A matching text has a term from every list. */
@@ -84,5 +97,5 @@ export function listRequiredTerms(phrase: string): string[][] {
   return phrase
     .split(' ')
     .filter((source) => source !== '&' && !MARKERS.includes(source) && !source.endsWith('?'))
-    .map(listFirstTerms);
+    .map(listKeyTerms);
 }

@@ -3,6 +3,7 @@ import { stemWord } from './stemWord';
 /** A Bloom filter of the term keys in one text. A false positive only costs a full phrase match. */
 export interface TermFilter {
   add: (key: string) => void;
+  hasHash: (hash: number) => boolean;
   /** False when some slot, given as the hashes of its keys, has no key in the text. */
   hasEverySlot: (slotHashes: readonly (readonly number[])[]) => boolean;
 }
@@ -33,6 +34,7 @@ export function createTermFilter(): TermFilter {
       const hash = hashKey(key);
       blocks[hash >> 4] = (blocks[hash >> 4] ?? 0) | (1 << (hash & 15));
     },
+    hasHash,
     hasEverySlot: (slotHashes) => slotHashes.every(hasSlot),
   };
 }

@@ -1,10 +1,15 @@
 import { contentLoaders } from '../../content';
 import { groupBy } from '../arrays';
 import { memoize } from '../memoize';
+import { areKeysAdjacent } from './keyboard';
 import { memoizeByWord } from './memoizeByWord';
 import { stemWord } from './stemWord';
 import type { CorrectWord } from './tokenizeText';
-import { createWordSet } from './wordSet';
+
+interface WordGroup {
+  entries: { word: string; stem: string }[];
+  stems: ReadonlySet<string>;
+}
 
 const MIN_WORD_LENGTH = 4;
 
@@ -16,16 +21,33 @@ const EDITS = {
   insertion: { cost: 3, minLength: 5 },
   vowelSubstitution: { cost: 3, minLength: 5 },
   substitution: { cost: 4, minLength: 6 },
+  distantKey: { cost: 4.5, minLength: 8 },
   phoneticSpelling: { cost: 5, minLength: 8 },
 } as const;
 type Edit = (typeof EDITS)[keyof typeof EDITS];
 
+const SIMILAR_SOUNDS = /^([csz]+|[ckq]+|[gj]+|[dt]+)$/;
+
+/** Returns a lookup by initial letter. Each initial is stemmed on first use, to keep start-up short. */
+function indexByInitial(words: readonly string[]): (initial: string) => WordGroup | undefined {
+  const groupLoaders = new Map(
+    [...groupBy(words, (word) => word.charAt(0))].map(([initial, groupWords]) => [
+      initial,
+      memoize(() => {
+        const entries = groupWords.map((word) => ({ word, stem: stemWord(word) }));
+        return { entries, stems: new Set(entries.map(({ stem }) => stem)) };
+      }),
+    ]),
+  );
+  return (initial) => groupLoaders.get(initial)?.();
+}
+
 /**
- * Correctly spelt words that are one edit away from a health or oil term ("paint", "strike").
- * Selected from Kevin Atkinson's SCOWL word lists. Add any other real word that gets corrected.
+ * Everyday words that are one edit away from a health or oil term ("paint", "strike"). They are
+ * compared by stem, so one form covers its inflections. Add any real word that gets corrected.
  */
-const getOrdinaryWords = memoize(() =>
-  createWordSet((contentLoaders.ordinaryWords() as string[]).join(' ')),
+const getOrdinaryWordIndex = memoize(() =>
+  indexByInitial((contentLoaders.ordinaryWords() as string[]).join(' ').split(' ')),
 );
 
 function getConsonants(word: string): string {
@@ -52,10 +74,19 @@ function classifyEdit(typed: string, target: string): Edit | undefined {
   const difference = actual + expected;
   if (difference.length === 1) {
     if (difference === typed[prefixLength - 1]) return EDITS.doubledLetter;
-    return actual ? EDITS.insertion : EDITS.omission;
+    if (!actual) return EDITS.omission;
+    const isLikelyInsertion =
+      /[aeiouyh]/.test(actual) ||
+      [typed[prefixLength - 1], typed[prefixLength + 1]].some(
+        (neighbour) => neighbour && areKeysAdjacent(neighbour, actual),
+      );
+    return isLikelyInsertion ? EDITS.insertion : EDITS.distantKey;
   }
   if (actual.length === 1 && expected.length === 1) {
-    return /^[aeiouy]+$/.test(difference) ? EDITS.vowelSubstitution : EDITS.substitution;
+    if (/^[aeiouy]+$/.test(difference)) return EDITS.vowelSubstitution;
+    const isLikelySubstitution =
+      SIMILAR_SOUNDS.test(difference) || areKeysAdjacent(actual, expected);
+    return isLikelySubstitution ? EDITS.substitution : EDITS.distantKey;
   }
   if (actual.length === 2 && `${actual[1]}${actual[0]}` === expected) return EDITS.transposition;
   const isPhonetic =
@@ -75,25 +106,19 @@ function getEditCost(typed: string, target: string): number {
  */
 export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord {
   const knownWords = new Set(vocabulary);
-  // Each initial letter is stemmed on first use, which keeps the first call short.
-  const entryLoaders = new Map(
-    [...groupBy([...knownWords], (word) => word[0])].map(([initial, words]) => [
-      initial,
-      memoize(() => words.map((word) => ({ word, stem: stemWord(word) }))),
-    ]),
-  );
+  const findGroup = indexByInitial([...knownWords]);
 
   const findClosestWord = memoizeByWord((word) => {
     if (!/^[a-z]+$/.test(word)) return word;
     const stem = stemWord(word);
-    const entries = entryLoaders.get(word[0])?.() ?? [];
-    const isKnownStem = (value: string): boolean => entries.some((entry) => entry.stem === value);
-    if (isKnownStem(stem) || getOrdinaryWords().has(word)) return word;
+    const group = findGroup(word.charAt(0));
+    if (!group || group.stems.has(stem)) return word;
+    if (getOrdinaryWordIndex()(word.charAt(0))?.stems.has(stem)) return word;
     const participle = word.replace(/(in|ign|nig)$/, 'ing');
-    if (participle !== word && isKnownStem(stemWord(participle))) return participle;
+    if (participle !== word && group.stems.has(stemWord(participle))) return participle;
 
     let best = { word, cost: Infinity };
-    for (const entry of entries) {
+    for (const entry of group.entries) {
       const cost = Math.min(getEditCost(word, entry.word), getEditCost(stem, entry.stem) + 0.5);
       if (cost < best.cost) best = { word: entry.word, cost };
     }
