@@ -93,7 +93,7 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
     'diarrhoea child-diarrhoea',
     'abdominal-pain stomach-pain vomiting',
     0.7,
-    'diarrhoea urgent-stools',
+    'diarrhoea urgent-stools pain-before-stool',
   ),
   createRule('stomach-pain', 'stomach-fullness bloating abdominal-pain', 0.3, 'stomach-pain'),
   createRule('low-mood', 'tearful mood-swings', -0.3),

@@ -7,6 +7,7 @@ import { readSubject, type Subject } from '@fragrant-path/knowledge/symptoms/rea
 import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { getExcludedIds, getSimilarIds } from '@fragrant-path/knowledge/symptoms/relations';
 import { scoreComplaints } from '@fragrant-path/knowledge/symptoms/scoreComplaints';
+import { SENTENCE_BOUNDARY } from '@fragrant-path/knowledge/symptoms/terms';
 
 export interface Transcript {
   /** What the person typed or selected, in order of mention. */
@@ -35,6 +36,9 @@ const NONE_ANSWER =
   /^(no|nope|nah|none|neither|nothing|not really|no none)( of (these|those|them|the above))?[.!]*$/;
 const ALL_ANSWER = /^(yes,? )?(all|both)( of (these|those|them|the above))?[.!]*$/;
 
+const SUBJECT_CUE =
+  /\d|\b(old|aged?|preg|expecting|trimester|bab|toddler|child|kid|teen|son|daughter|boy|girl|man\b|woman|male|female)|ties\b/;
+
 const getIdsByLabel = memoize(
   () => new Map(symptoms.getAll().map(({ id, label }) => [label.toLowerCase(), id])),
 );
@@ -59,6 +63,14 @@ function parseAnswer(text: string, choices: readonly string[]): Answer {
   };
 }
 
+/** Reading a profile is slow, so after the opening only sentences that may state one are read. */
+function readInterviewSubject([opening, ...answers]: readonly string[]): Subject {
+  const sentences = answers.flatMap((answer) => answer.split(SENTENCE_BOUNDARY));
+  return readSubject(
+    [opening, ...sentences.filter((sentence) => SUBJECT_CUE.test(sentence))].join('\n'),
+  );
+}
+
 /** A later statement corrects an earlier one, and a repeated one keeps its first position. */
 function recordFinding(findings: Map<string, Finding>, finding: Finding): void {
   const earlier = findings.get(finding.symptomId);
@@ -78,7 +90,7 @@ export function readTranscript(
       ? [{ ...parseAnswer(text, choices), choiceIds: findSymptomIds(choices) }]
       : [];
   });
-  const subject = readSubject(turns.map(({ typedText }) => typedText).join('\n'));
+  const subject = readInterviewSubject(turns.map(({ typedText }) => typedText));
 
   const findings = new Map<string, Finding>();
   turns.forEach(({ selectedIds, typedText }, turnIndex) => {
