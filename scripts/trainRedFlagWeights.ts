@@ -35,6 +35,8 @@ const REMARKS = [
   'what point should i press',
   'is there a blend for it',
   'can i use peppermint?',
+  'is lavender safe',
+  'i usually use tea tree',
 ];
 
 const OPENINGS = ['I have', 'I get', '', 'ive got', 'I have', 'my partner has', 'help with'];

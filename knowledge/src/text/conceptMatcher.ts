@@ -3,9 +3,9 @@ import type { Concept } from '../schemas/redFlag';
 import { listPhraseWords, type Term } from './parsePhrase';
 import { matchPhrase, NO_SPANS, type Span } from './matchPhrase';
 import {
-  canMatch,
   createIndexedPhrase,
   createPhraseIndex,
+  findMissingSlot,
   getSequences,
   isNumberToken,
 } from './phraseIndex';
@@ -90,7 +90,7 @@ export function createConceptMatcher(
     function removeExceptions(conceptId: string, spans: readonly Span[]): Span[] {
       const excludedIndexes = new Set<number>();
       for (const exception of conceptsById.get(conceptId)?.exceptions ?? []) {
-        if (!canMatch(exception, termFilter)) continue;
+        if (findMissingSlot(exception, termFilter)) continue;
         const exceptionSpans = matchPhrase(getSequences(exception), tokens, matchTerm);
         for (const { indexes, headIndexes = indexes } of exceptionSpans) {
           headIndexes.forEach((index) => excludedIndexes.add(index));

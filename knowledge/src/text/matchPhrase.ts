@@ -48,8 +48,11 @@ function isFollowedBy(left: Span, right: Span, maxGap: number, tokens: readonly 
   if (!isSameClause(tokens, left.end, right.start)) return false;
   if (gap <= maxGap) return true;
   const skippedWords = maxGap === 0 ? ADVERBS : FILLER_WORDS;
-  const gapTokens = tokens.slice(left.end + 1, right.start);
-  return gapTokens.filter(({ word }) => !skippedWords.has(word)).length <= maxGap;
+  let wordCount = 0;
+  for (let index = left.end + 1; index < right.start && wordCount <= maxGap; index++) {
+    if (!skippedWords.has(tokens[index]?.word ?? '')) wordCount++;
+  }
+  return wordCount <= maxGap;
 }
 
 function joinSpans(

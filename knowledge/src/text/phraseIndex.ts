@@ -5,13 +5,16 @@ import { listOpeningTerms, listRequiredTerms, parsePhrase, type Sequence } from 
 import { createTermFilter, getTermKey, hashKey, NUMBER_KEY, type TermFilter } from './termFilter';
 import type { Token } from './tokenizeText';
 
-/** `slotHashes` and `sequences` are computed on first use, as most phrases are never reached. */
+interface RequiredSlot {
+  hashes: number[];
+  hasConceptReference: boolean;
+}
+
+/** `requiredSlots` and `sequences` are computed on first use, as most phrases are never reached. */
 export interface IndexedPhrase {
   conceptId: string;
   source: string;
-  /** True when a slot after the first refers to a concept. */
-  hasInnerReference: boolean;
-  slotHashes: number[][] | undefined;
+  requiredSlots: RequiredSlot[] | undefined;
   sequences: Sequence[] | undefined;
 }
 
@@ -26,8 +29,7 @@ export function isNumberToken({ word }: Token): boolean {
 }
 
 export function createIndexedPhrase(conceptId: string, source: string): IndexedPhrase {
-  const hasInnerReference = / .*@/.test(source);
-  return { conceptId, source, hasInnerReference, slotHashes: undefined, sequences: undefined };
+  return { conceptId, source, requiredSlots: undefined, sequences: undefined };
 }
 
 export function getSequences(phrase: IndexedPhrase): Sequence[] {
@@ -35,11 +37,19 @@ export function getSequences(phrase: IndexedPhrase): Sequence[] {
   return phrase.sequences;
 }
 
-export function canMatch(phrase: IndexedPhrase, termFilter: TermFilter): boolean {
-  phrase.slotHashes ??= listRequiredTerms(phrase.source).map((terms) =>
-    terms.map((term) => hashKey(getTermKey(term))),
-  );
-  return termFilter.hasEverySlot(phrase.slotHashes);
+/** Returns a required slot that has no term in the text. A phrase with one cannot match. */
+export function findMissingSlot(
+  phrase: IndexedPhrase,
+  { hasHash }: TermFilter,
+): RequiredSlot | undefined {
+  // The first slot is tested last, because the index has usually established it already.
+  phrase.requiredSlots ??= listRequiredTerms(phrase.source)
+    .map((terms) => ({
+      hashes: terms.map((term) => hashKey(getTermKey(term))),
+      hasConceptReference: terms.some((term) => term.startsWith('@')),
+    }))
+    .reverse();
+  return phrase.requiredSlots.find(({ hashes }) => !hashes.some(hasHash));
 }
 
 /** Returns a lookup of the phrases that a term key can open. */
@@ -87,8 +97,9 @@ export function createPhraseIndex(
       newKeys = [];
       pendingPhrases = [];
       for (const phrase of phrases) {
-        if (!canMatch(phrase, termFilter)) {
-          if (phrase.hasInnerReference) pendingPhrases.push(phrase);
+        const missingSlot = findMissingSlot(phrase, termFilter);
+        if (missingSlot) {
+          if (missingSlot.hasConceptReference) pendingPhrases.push(phrase);
           continue;
         }
         const conceptPhrases = phrasesByConcept.get(phrase.conceptId);

@@ -4,8 +4,6 @@ import { stemWord } from './stemWord';
 export interface TermFilter {
   add: (key: string) => void;
   hasHash: (hash: number) => boolean;
-  /** False when some slot, given as the hashes of its keys, has no key in the text. */
-  hasEverySlot: (slotHashes: readonly (readonly number[])[]) => boolean;
 }
 
 export const NUMBER_KEY = '#';
@@ -28,13 +26,11 @@ export function hashKey(key: string): number {
 export function createTermFilter(): TermFilter {
   const blocks = new Array<number>(BIT_COUNT / 16).fill(0);
   const hasHash = (hash: number): boolean => ((blocks[hash >> 4] ?? 0) & (1 << (hash & 15))) !== 0;
-  const hasSlot = (hashes: readonly number[]): boolean => hashes.some(hasHash);
   return {
     add: (key) => {
       const hash = hashKey(key);
       blocks[hash >> 4] = (blocks[hash >> 4] ?? 0) | (1 << (hash & 15));
     },
     hasHash,
-    hasEverySlot: (slotHashes) => slotHashes.every(hasSlot),
   };
 }
