@@ -1,8 +1,9 @@
-import { findAcupointMentions } from '@fragrant-path/knowledge/acupoints/mentions';
 import type { Citation } from '@fragrant-path/knowledge/api/contract';
 import { MAX_ANSWER_LENGTH } from '@fragrant-path/knowledge/api/limits';
 import { groupBy, removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import { findProtectedSentences } from '../model/protectedSentences';
 import type { ChatDraft } from '../model/rewordDraft';
 
 interface Paragraph {
@@ -23,6 +24,7 @@ export interface Answer extends Pick<ChatDraft, 'patternId' | 'blendId' | 'rewor
 }
 
 const MAX_CITATION_COUNT = 6;
+const URGENT_ADVICE = /emergency|urgent/i;
 const OVERFLOW_NOTE =
   'There wasn’t room for the rest of your question, so please ask it on its own.';
 
@@ -86,12 +88,25 @@ function mergeFittingAnswers(answers: readonly Answer[], overflowNote?: Answer):
     : mergeFittingAnswers(answers.slice(0, -1), { paragraphs: [OVERFLOW_NOTE] });
 }
 
+const getAcupointCodes = memoize(() => new Set(acupoints.getAll().map(({ code }) => code)));
+
+/** Answers spell every code as the library does, so the slower findAcupointMentions is not needed. */
+function listAcupointCodes(text: string): string[] {
+  const candidates = text.match(/\b[A-Z\d][\w-]*(?:\.\d+)?%?/g) ?? [];
+  return removeDuplicates(candidates.filter((candidate) => getAcupointCodes().has(candidate)));
+}
+
 /** Builds the reply from the answers to each part of a question. */
 export function composeReply(answers: readonly Answer[]): ChatDraft {
   const answer = mergeFittingAnswers(answers);
   const { patternId, blendId, rewordableText, citations: recordCitations = [] } = answer;
   const paragraphs = fitParagraphs(listParagraphs(answer));
   const text = joinParagraphs(paragraphs);
+  const isRewordable =
+    rewordableText !== undefined &&
+    text.includes(rewordableText) &&
+    !URGENT_ADVICE.test(rewordableText) &&
+    findProtectedSentences(rewordableText).length === 0;
   const paperCitations = paragraphs.flatMap(({ citations = [] }) => citations);
   // A reply has one source label, and a literature reply cites nothing but papers.
   const isLiterature =
@@ -103,12 +118,10 @@ export function composeReply(answers: readonly Answer[]): ChatDraft {
     citations: [...citationsByRef.values()]
       .map(([first]) => first)
       .slice(0, isLiterature ? undefined : MAX_CITATION_COUNT),
-    acupointCodes: removeDuplicates(
-      findAcupointMentions(text).map(({ acupointId }) => acupoints.getById(acupointId).code),
-    ),
+    acupointCodes: listAcupointCodes(text),
     isModelWritten: false,
     ...(patternId && { patternId }),
     ...(blendId && { blendId }),
-    ...(rewordableText && text.includes(rewordableText) && { rewordableText }),
+    ...(isRewordable && { rewordableText }),
   };
 }

@@ -1,8 +1,15 @@
 import { answerAcupointChoice, answerNamedAcupoints } from './answers/acupoints';
 import { answerArticle } from './answers/articles';
-import { answerComplaint, answerComplaintDetail, answerOilForComplaint } from './answers/complaint';
+import { answerComplaint, answerOilForComplaint } from './answers/complaint';
+import { answerComplaintDetail } from './answers/complaintDetails';
 import { answerDilution } from './answers/dilution';
-import { answerMethod, answerRefusal, answerSmallTalk, answerTopic } from './answers/general';
+import {
+  answerMethod,
+  answerRefusal,
+  answerSmallTalk,
+  answerTooManyNames,
+  answerTopic,
+} from './answers/general';
 import { answerGroupSafety, answerStatedPerson } from './answers/groupSafety';
 import { answerEvidence, answerOutsideTopic } from './answers/literature';
 import { answerOilChoice } from './answers/oilChoice';
@@ -17,6 +24,7 @@ import type { Question } from './reading/question';
 /** In order of precedence. Each returns undefined for a question that is not of its kind. */
 const ANSWERERS: readonly ((question: Question) => Answer | undefined)[] = [
   answerRefusal,
+  answerTooManyNames,
   answerPainSelection,
   answerEvidence,
   answerMethod,

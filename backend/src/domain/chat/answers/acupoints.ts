@@ -1,4 +1,3 @@
-import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
@@ -7,7 +6,7 @@ import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
 import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { CHANNELS } from '@fragrant-path/knowledge/taxonomy';
 import { citeRecords, citeRefs } from '../citations';
-import { markOptional, mergeAnswers, type Answer, type ParagraphInput } from '../composeReply';
+import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { ACUPRESSURE_ADVICE } from '../content';
 import { askForAge, describeCircumstances, hasCaution } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
@@ -18,10 +17,17 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
+import {
+  describeBriefly,
+  describeInFull,
+  describePressureCautions,
+  describeUses,
+  explainCun,
+} from './acupointDescriptions';
 import { warnOfOils } from './oilSafety';
 import { getAcupressureProfile, listDoctorAdvice, listSharedAcupoints } from './remedy';
 
-const MAX_ACUPOINT_COUNT = 3;
+const MAX_ACUPOINT_COUNT = 4;
 const POINT_CODE =
   /\b(?:lu|li|st|sp|ht|si|bl|ub|ki|kd|pc|te|sj|gb|lr|lv|gv|du|cv|ren)[ -]?\d{1,3}\b/i;
 const MAX_CHANNEL_ACUPOINT_COUNT = 10;
@@ -32,77 +38,6 @@ const INFANT_ANSWER: Answer = {
     `No points are suggested for a child under ${MIN_AGE_YEARS}, and no oils either. Gentle stroking and cuddling are fine. If the baby seems unwell, ask a doctor or health visitor.`,
   ],
 };
-
-function describePressureCautions({ person }: Question): string {
-  return joinSentences(
-    hasCaution(person, 'pregnancy') &&
-      'In pregnancy, ask your midwife first and keep the pressure light.',
-    hasCaution(person, 'anticoagulants') &&
-      'On blood thinners, press only lightly, as you may bruise.',
-    (person.ageGroup === 'child' || person.ageGroup === 'toddler') &&
-      `A child needs a much lighter touch, and none under ${MIN_AGE_YEARS}.`,
-  );
-}
-
-function describeUses({ uses }: Acupoint): string {
-  return `It is traditionally used for ${uses.map(uncapitalize).join('; ')}.`;
-}
-
-function describeSchool({ school, channel }: Acupoint): string {
-  if (school === 'dong') return 'one of Master Dong’s (Tung’s) points';
-  return channel === 'extra' ? 'an extra point' : `${formatMeridian(channel)} channel`;
-}
-
-function describeInFull(acupoint: Acupoint, { has }: Question): ParagraphInput[] {
-  const name = `${formatAcupointName(acupoint)} (${acupoint.chineseName}, “${acupoint.englishName}”, ${describeSchool(acupoint)})`;
-  const finding = `To find it, ${uncapitalize(joinSentences(...acupoint.findingSteps))}`;
-  const cautions = joinSentences(...acupoint.cautions);
-  const allCautions = joinSentences(
-    acupoint.avoid.includes('pregnancy') &&
-      !cautions.includes('regnan') &&
-      'Do not press it in pregnancy.',
-    cautions,
-  );
-  if (has('location'))
-    return [
-      `${name}: ${uncapitalize(acupoint.location)}`,
-      finding,
-      markOptional(acupoint.howToPress),
-      markOptional(describeUses(acupoint)),
-      allCautions,
-    ];
-  if (has('pressing') || has('frequency') || has('usage'))
-    return [
-      acupoint.howToPress,
-      'Once or twice a day is plenty. Aim for a dull ache, never sharp pain.',
-      `${name}: ${uncapitalize(acupoint.location)}`,
-      allCautions,
-    ];
-  return [
-    `${name}: ${uncapitalize(acupoint.location)}`,
-    describeUses(acupoint),
-    markOptional(finding),
-    markOptional(acupoint.howToPress),
-    allCautions,
-  ];
-}
-
-function explainCun(points: readonly Acupoint[]): ParagraphInput {
-  return markOptional(
-    points.some(({ location }) => location.includes(' cun')) &&
-      'A cun is the width of the person’s own thumb.',
-  );
-}
-
-function describeBriefly(acupoint: Acupoint, detail?: string | false): ParagraphInput {
-  return markOptional(
-    joinSentences(
-      `${formatAcupointName(acupoint)}: ${uncapitalize(acupoint.location)}`,
-      detail,
-      ...acupoint.cautions,
-    ),
-  );
-}
 
 function listDongPoints(condition: Condition): Acupoint[] {
   const isUsedForCondition = ({ patternIds, uses }: Acupoint): boolean =>

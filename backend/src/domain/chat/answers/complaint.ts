@@ -1,8 +1,7 @@
-import { capitalize, formatCount, formatList } from '@fragrant-path/knowledge/formatting';
+import { capitalize } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
 import { getMaxDilutionPct, MAX_DILUTION_PCT } from '@fragrant-path/knowledge/recipes/limits';
-import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { isSuitable } from '@fragrant-path/knowledge/recipes/screening';
 import type { Plan } from '@fragrant-path/knowledge/schemas/plan';
 import { citeRecords } from '../citations';
@@ -21,7 +20,6 @@ import {
 import { getPatient, isYesNoQuestion, type Question } from '../reading/question';
 import {
   formatAcupoints,
-  formatOil,
   formatOils,
   formatPattern,
   getCopula,
@@ -124,12 +122,13 @@ function introducePattern({ condition, patterns, signIds }: Complaint, person: P
   const [pattern] = patterns;
   if (signIds.length > 0)
     return `From what you describe (${formatSigns(signIds)}), the closest TCM pattern of ${name} is ${formatPattern(pattern)}.`;
+  // The commonest pattern counts double, so that the oils named first tend to be on its card.
   const usualOils = sortByFrequency(
-    patterns.flatMap((candidate) => listSuitableOils(candidate, person)),
+    [pattern, ...patterns].flatMap((candidate) => listSuitableOils(candidate, person)),
   ).slice(0, MAX_USUAL_OIL_COUNT);
   return joinSentences(
     usualOils.length > 0 &&
-      `For ${name}, this guide most often turns to ${formatOils(usualOils)}${person.ageGroup === 'toddler' ? ', from age 2 only' : ''}.`,
+      `For ${name}, this guide’s usual choice is ${formatOils(usualOils, 'or')}${person.ageGroup === 'toddler' ? ', from age 2 only' : ''}.`,
     `The best mix depends on the TCM pattern, and a common one is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}).`,
   );
 }
@@ -181,63 +180,6 @@ export function describeComplaint(
 export function answerComplaint(question: Question): Answer | undefined {
   const complaint = question.getComplaint();
   return complaint && describeComplaint(complaint, question);
-}
-
-function describeWhenToSeeDoctor(condition: Condition): Answer {
-  const [mostUrgent, ...others] = condition.seeDoctor;
-  return {
-    paragraphs: [mostUrgent, ...others.map(markOptional), markOptional(condition.medicineNote)],
-    citations: citeRecords('condition', [condition]),
-  };
-}
-
-/** Answers "when should I see a doctor?", "how do I use them?", "how often?" and "how many drops?". */
-export function answerComplaintDetail(question: Question): Answer | undefined {
-  const { has, oils, quantities, isAboutSuggestions } = question;
-  const asksForDirections =
-    (has('amount') || has('usage') || has('frequency')) &&
-    (oils.length === 0 || isAboutSuggestions) &&
-    !quantities.dilutionPct &&
-    !quantities.dropCount &&
-    !quantities.carrierMl;
-  const complaint = has('doctor') || asksForDirections ? question.getComplaint() : undefined;
-  if (!complaint) return undefined;
-  const {
-    condition,
-    patterns: [pattern],
-  } = complaint;
-  if (has('doctor')) return describeWhenToSeeDoctor(condition);
-  const person = addAssumedCautions(question.person, condition);
-  if (!canShowRecipe(person)) return undefined;
-
-  const { plan, healthWarning } = buildRemedy(pattern, condition, person);
-  if (plan.oils.length === 0) return undefined;
-  const amounts = plan.oils.map(
-    ({ oilId, dropCount }) =>
-      `${formatCount(dropCount, 'drop')} of ${formatOil(singleOils.getById(oilId))}`,
-  );
-  const schedule = `How often: ${uncapitalize(plan.frequency)}. For how long: ${uncapitalize(plan.duration)}.`;
-  return {
-    paragraphs: [
-      has('frequency') && schedule,
-      joinSentences(
-        `For ${uncapitalize(condition.name)}, mix ${formatList(amounts)} into ${plan.carrierMl} ml of carrier oil. The card below has other bottle sizes.`,
-        healthWarning,
-      ),
-      markOptional(
-        joinSentences(
-          ...plan.steps,
-          plan.acupoints.length > 0 &&
-            `The points are ${formatList(plan.acupoints.map(({ name }) => name))}.`,
-        ),
-      ),
-      markOptional(schedule),
-      markOptional(joinSentences(...plan.cautions)),
-      askForAge(person),
-    ],
-    citations: citeRecords('condition', [condition]),
-    patternId: pattern.id,
-  };
 }
 
 /** Answers "is lavender good for headaches?". */

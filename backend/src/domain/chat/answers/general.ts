@@ -16,6 +16,7 @@ import { summarizeRemedy } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
 const MAX_REFUSAL_COUNT = 2;
+const MAX_NAME_COUNT = 10;
 
 function toAnswer({
   paragraphs: [lead, ...details],
@@ -110,6 +111,15 @@ export function answerMethod(question: Question): Answer | undefined {
       paragraphs: [joinSentences(!has('harm') && 'No.', GROUP_ADVICE.infant)],
       citations: citeRefs('article:mixing-a-blend'),
     };
+  const healthConflict = person
+    .getHealthTopics()
+    .find(({ avoidMethods = [] }) => avoidMethods.some((avoided) => avoided === method.id));
+  if (healthConflict)
+    return {
+      paragraphs: [
+        `Best avoided, because skin with reduced feeling burns easily. ${healthConflict.advice}`,
+      ],
+    };
   const restrictionAnswer = findRestrictionAnswer(method, question);
   if (restrictionAnswer) return restrictionAnswer;
   if (method.showsLimit && (quantities.carrierMl || quantities.dilutionPct || has('sun')))
@@ -130,6 +140,15 @@ export function answerMethod(question: Question): Answer | undefined {
   );
 }
 
+export function answerTooManyNames({ oils, acupoints }: Question): Answer | undefined {
+  if (oils.length + acupoints.length <= MAX_NAME_COUNT) return undefined;
+  return {
+    paragraphs: [
+      `That is more than I can cover properly in one answer. Please ask about up to ${MAX_NAME_COUNT} oils or points at a time.`,
+    ],
+  };
+}
+
 export function answerTopic(question: Question): Answer | undefined {
   const topic = TOPIC_ANSWERS.find(question.has);
   return (
@@ -146,7 +165,10 @@ export function answerSmallTalk({ has }: Question): Answer | undefined {
 
 /** The reply to a question that no rule answers. */
 export function answerUnknown({ has, person, text }: Question): Answer {
-  if (!has('oil-word') && readSymptoms(text).filter(({ isPresent }) => isPresent).length > 1) {
+  if (
+    !has('oil-word') &&
+    (has('body-part') || readSymptoms(text).filter(({ isPresent }) => isPresent).length > 1)
+  ) {
     return {
       paragraphs: [
         'I can’t tell from that what the main complaint is. Tell me where the trouble is and how it feels, or let Find My Pattern ask you. If it is new, severe or getting worse, see a doctor.',

@@ -164,7 +164,8 @@ export function answerEvidence(question: Question): Answer | undefined {
   return (
     describeLiterature(question) ?? {
       paragraphs: [
-        'I found no source on that among the papers I can cite, so I can’t say whether it works. They cover essential oils, acupressure and other TCM therapies for everyday complaints; for anything else, ask a doctor or pharmacist.',
+        question.getTerms().find(({ id }) => id !== 'essential-oil')?.definition,
+        'I found no source on that among the papers I can cite, so I have no evidence to show you. They cover essential oils, acupressure and other TCM therapies for everyday complaints; for anything else, ask a doctor or pharmacist.',
       ],
       isLiterature: true,
     }

@@ -4,6 +4,7 @@ import { getWarmth } from '@fragrant-path/knowledge/library/nature';
 import { actions, blends, molecules, singleOils } from '@fragrant-path/knowledge/library/oils';
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { memoize } from '@fragrant-path/knowledge/memoize';
+import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
 import type { Molecule } from '@fragrant-path/knowledge/schemas/molecule';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { Concept } from '@fragrant-path/knowledge/schemas/redFlag';
@@ -102,6 +103,13 @@ function rankOils<Item extends Oil>(
   );
 }
 
+function namesUnsuitableOil(text: string, { person }: Question): boolean {
+  return findMentions(text).some(({ id }) => {
+    const oil = singleOils.findById(id);
+    return oil !== undefined && !canSuggestOil(oil, person);
+  });
+}
+
 function suggestOils(criteria: Criterion[], question: Question): Answer {
   const { person } = question;
   if (person.ageGroup === 'infant') return { paragraphs: [GROUP_ADVICE.infant] };
@@ -118,16 +126,19 @@ function suggestOils(criteria: Criterion[], question: Question): Answer {
       : [];
   const terms = listSpecificTerms(question).slice(0, 1);
   const circumstances = describeCircumstances(person);
+  const background = [
+    ...terms.map(({ definition }) => definition),
+    ...oils
+      .slice(0, MAX_DESCRIBED_OIL_COUNT)
+      .map(({ name, summary }) => `${name}: ${getFirstSentence(summary)}`),
+  ];
   return {
     paragraphs: [
       joinSentences(
         `For an ${description}, try ${formatOils(oils, 'or')}.`,
-        circumstances && `Each can be used ${circumstances}.`,
+        circumstances && `I have kept to what can be used ${circumstances}.`,
       ),
-      ...terms.map(({ definition }) => markOptional(definition)),
-      ...oils
-        .slice(0, MAX_DESCRIBED_OIL_COUNT)
-        .map(({ name, summary }) => markOptional(`${name}: ${getFirstSentence(summary)}`)),
+      ...background.filter((text) => !namesUnsuitableOil(text, question)).map(markOptional),
       joinSentences(
         describeSkinLimit(oils, question),
         blend && `${blend.name} is a ready-made blend for this, and its recipe is below.`,

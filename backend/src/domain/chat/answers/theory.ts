@@ -1,7 +1,6 @@
 import { formatList } from '@fragrant-path/knowledge/formatting';
 import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
 import type { Term } from '@fragrant-path/knowledge/schemas/article';
-import { findProtectedSentences } from '../../model/protectedSentences';
 import { citeRecords } from '../citations';
 import { markOptional, type Answer } from '../composeReply';
 import { CONSTITUTION_CONCEPTS } from '../content';
@@ -24,8 +23,7 @@ function defineTerms(terms: readonly Term[]): Answer | undefined {
     first && {
       paragraphs: [first.definition, ...others.map(({ definition }) => markOptional(definition))],
       citations: citeRecords('term', [first, ...others]),
-      rewordableText:
-        findProtectedSentences(first.definition).length === 0 ? first.definition : undefined,
+      rewordableText: first.definition,
     }
   );
 }

@@ -1,9 +1,12 @@
-import { groupBy } from '@fragrant-path/knowledge/arrays';
+import { groupBy, removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { conditions, isPediatric } from '@fragrant-path/knowledge/library/conditions';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { Condition, Pattern } from '@fragrant-path/knowledge/schemas/condition';
+import type { Finding } from '@fragrant-path/knowledge/symptoms/findings';
+import { readSubject } from '@fragrant-path/knowledge/symptoms/readSubject';
+import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { drawConclusion } from '../../pattern/drawConclusion';
 import { rankHypotheses, type Hypothesis } from '../../pattern/hypotheses';
 import { readTranscript, type Transcript } from '../../pattern/readTranscript';
@@ -80,6 +83,19 @@ function selectCondition(
   return candidates.find(isSeparateComplaint) ?? first;
 }
 
+const getEmptyTranscript = memoize(() =>
+  readTranscript({ tool: 'pattern', prompt: '', messages: [] }, []),
+);
+
+/** "Oils for sleep" reports no symptom, so the condition's own complaint stands in for one. */
+function addNamedComplaints(findings: Finding[], named: readonly Condition[]): Finding[] {
+  const sentenceIndex = (findings.at(-1)?.sentenceIndex ?? 0) + 1;
+  const implied = removeDuplicates(named.map(({ complaintSymptoms }) => complaintSymptoms[0]))
+    .filter((id) => !findings.some(({ symptomId }) => symptomId === id))
+    .map((symptomId) => ({ symptomId, isPresent: true, sentenceIndex }));
+  return [...findings, ...implied];
+}
+
 function describeFit(
   candidates: Hypothesis[],
   transcript: Transcript,
@@ -104,15 +120,13 @@ export function readComplaint(
   named: readonly Condition[],
   patient: StatedProfile,
 ): Complaint | undefined {
-  const reading = readTranscript(
-    { tool: 'pattern', prompt: description, messages: [] },
-    named.map(({ complaintSymptoms }) => ({ symptomId: complaintSymptoms[0], isPresent: true })),
-  );
-  const transcript = { ...reading, subject: { ...patient, sex: reading.subject.sex } };
-  const fits = [...groupBy(rankHypotheses(transcript), ({ condition }) => condition).values()].map(
-    (candidates) => describeFit(candidates, transcript),
-  );
-  const presentIds = reading.statedFindings
+  const statedFindings = addNamedComplaints(readSymptoms(description), named);
+  const transcript: Transcript = { ...getEmptyTranscript(), statedFindings, subject: patient };
+  const getSex = memoize(() => readSubject(description).sex);
+  const fits = [...groupBy(rankHypotheses(transcript), ({ condition }) => condition)]
+    .filter(([{ sex }]) => !sex || sex === (getSex() ?? sex))
+    .map(([, candidates]) => describeFit(candidates, transcript));
+  const presentIds = statedFindings
     .filter(({ isPresent }) => isPresent)
     .map(({ symptomId }) => symptomId);
 

@@ -42,6 +42,7 @@ const DEPENDENT_INTENTS: readonly Intent[] = [
   'sun',
   'comparison',
 ];
+const AVOIDANCE_LIST = /^(Oils (to avoid|with a relevant caution)|In pregnancy, avoid)/;
 const ORDINAL_INDEXES: readonly [Intent, number][] = [
   ['first', 0],
   ['second', 1],
@@ -53,7 +54,7 @@ const ORDINAL_INDEXES: readonly [Intent, number][] = [
 function listSuggestedIds({ has }: Question, answerText: string, type: ContentType): string[] {
   for (const paragraph of answerText.split('\n\n')) {
     const ids = listMentionedIds(findMentions(paragraph), type);
-    if (ids.length === 0) continue;
+    if (ids.length === 0 || AVOIDANCE_LIST.test(paragraph)) continue;
     const ordinal = ORDINAL_INDEXES.find(([intent]) => has(intent));
     return ordinal ? ids.slice(ordinal[1]).slice(0, 1) : ids;
   }

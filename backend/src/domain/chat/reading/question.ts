@@ -1,6 +1,5 @@
 import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
-import { terms } from '@fragrant-path/knowledge/library/articles';
 import { conditions } from '@fragrant-path/knowledge/library/conditions';
 import { oils } from '@fragrant-path/knowledge/library/oils';
 import { memoize } from '@fragrant-path/knowledge/memoize';
@@ -12,10 +11,9 @@ import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
 import type { Term } from '@fragrant-path/knowledge/schemas/article';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { ContentType } from '@fragrant-path/knowledge/taxonomy';
-import { splitWords } from '@fragrant-path/knowledge/text/tokenizeText';
-import { createTypoCorrector } from '@fragrant-path/knowledge/text/typoCorrector';
 import { ACUPOINT_CONCEPTS, GOAL_CONCEPTS } from '../content';
 import { readComplaint, type Complaint } from './complaint';
+import { normalizeNames } from './normalizeNames';
 import type { Person } from './person';
 import { readQuantities, type Quantities } from './quantities';
 import { readTerms } from './terms';
@@ -41,31 +39,12 @@ const PLACEHOLDERS: Partial<Record<ContentType, string>> = {
   oil: ' oilname ',
   acupoint: ' pointname ',
 };
-/** Shorter words are too often one edit away from a name. */
-const CORRECTABLE_WORD = /(?<!\p{L})[a-z]{5,20}(?!\p{L})/giu;
-/** findMentions needs a cue for these aliases. In a question, their position is one. */
-const BARE_OIL_ALIAS =
-  /(?<=^is |\b(?:about|use|diffuse|does) )(orange|pepper|spruce)\b(?! (?:oil|essential|juice|peel|blossom|flower))/gi;
-/** "Roman and German chamomile" names two oils with one noun. */
-const SHARED_NOUN =
-  /\b(roman|german|sweet|bitter|atlas|true|spike|yin|yang|qi|blood) (and|or|vs|versus) (\w+) (chamomile|orange|cedarwood|lavender|deficiency)\b/gi;
 /** Concern about an oil is not a report of anxiety. */
 const CONCERN_PHRASE =
   /\b(?:should (?:i|we) (?:be )?worr\w+|(?:worried|nervous|anxious|scared) (?:that|about using|to use|because|it|if|i)\b)/gi;
 /** Whoever wants to lower their blood pressure has high blood pressure, not low. */
 const LOWERING_PHRASE =
   /\blower(?:s|ing)?(?: (?:my|your|his|her|the))?(?= (?:blood|bp|cholesterol)\b)/gi;
-
-const getNameCorrector = memoize(() => {
-  const records = [
-    ...oils.getAll(),
-    ...conditions.getAll(),
-    ...terms.getAll(),
-    ...acupoints.getAll(),
-  ];
-  const names = [...records.map(({ name }) => name), ...records.flatMap(({ aliases }) => aliases)];
-  return createTypoCorrector(splitWords(names.join(' ')));
-});
 
 const getPinyinMatcher = memoize(() =>
   createNameMatcher(
@@ -75,18 +54,6 @@ const getPinyinMatcher = memoize(() =>
       .map(({ id, pinyin }) => ({ type: 'oil', id, name: pinyin })),
   ),
 );
-
-function correctNames(text: string): string {
-  return text
-    .replace(CORRECTABLE_WORD, (word) => {
-      const corrected = getNameCorrector()(word.toLowerCase());
-      // The corrector also restores dropped g's, which would turn "Latin" into "lating".
-      return corrected === word.toLowerCase() || corrected.endsWith('ing') ? word : corrected;
-    })
-    .replace(SHARED_NOUN, '$1 $4 $2 $3 $4')
-    .replace(BARE_OIL_ALIAS, '$1 oil')
-    .replace(/(?<!tai[ -])\bchi\b(?![ -]ze)/gi, 'qi');
-}
 
 function maskNames(text: string, mentions: readonly Mention[]): string {
   return mentions.reduceRight((masked, { type, start, end }) => {
@@ -111,7 +78,7 @@ export function isYesNoQuestion({ has }: Question): boolean {
 }
 
 export function readQuestion(rawText: string, person: Person): Question {
-  const correctedText = correctNames(rawText);
+  const correctedText = normalizeNames(rawText);
   const mentions = removeOverlaps([
     ...findMentions(correctedText),
     ...getPinyinMatcher()(correctedText),

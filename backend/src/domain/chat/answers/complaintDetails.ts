@@ -1,0 +1,66 @@
+import { formatCount, formatList } from '@fragrant-path/knowledge/formatting';
+import { singleOils } from '@fragrant-path/knowledge/library/oils';
+import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
+import { citeRecords } from '../citations';
+import { markOptional, type Answer } from '../composeReply';
+import { askForAge, canShowRecipe } from '../reading/person';
+import { type Question } from '../reading/question';
+import { formatOil, joinSentences, uncapitalize } from '../wording';
+import { addAssumedCautions, buildRemedy } from './remedy';
+
+function describeWhenToSeeDoctor(condition: Condition): Answer {
+  const [mostUrgent, ...others] = condition.seeDoctor;
+  return {
+    paragraphs: [mostUrgent, ...others.map(markOptional), markOptional(condition.medicineNote)],
+    citations: citeRecords('condition', [condition]),
+  };
+}
+
+/** Answers "when should I see a doctor?", "how do I use them?", "how often?" and "how many drops?". */
+export function answerComplaintDetail(question: Question): Answer | undefined {
+  const { has, oils, quantities, isAboutSuggestions } = question;
+  const asksForDirections =
+    (has('amount') || has('usage') || has('frequency')) &&
+    (oils.length === 0 || isAboutSuggestions) &&
+    !quantities.dilutionPct &&
+    !quantities.dropCount &&
+    !quantities.carrierMl;
+  const complaint = has('doctor') || asksForDirections ? question.getComplaint() : undefined;
+  if (!complaint) return undefined;
+  const {
+    condition,
+    patterns: [pattern],
+  } = complaint;
+  if (has('doctor')) return describeWhenToSeeDoctor(condition);
+  const person = addAssumedCautions(question.person, condition);
+  if (!canShowRecipe(person)) return undefined;
+
+  const { plan, healthWarning } = buildRemedy(pattern, condition, person);
+  if (plan.oils.length === 0) return undefined;
+  const amounts = plan.oils.map(
+    ({ oilId, dropCount }) =>
+      `${formatCount(dropCount, 'drop')} of ${formatOil(singleOils.getById(oilId))}`,
+  );
+  const schedule = `How often: ${uncapitalize(plan.frequency)}. For how long: ${uncapitalize(plan.duration)}.`;
+  return {
+    paragraphs: [
+      has('frequency') && schedule,
+      joinSentences(
+        `For ${uncapitalize(condition.name)}, mix ${formatList(amounts)} into ${plan.carrierMl} ml of carrier oil. The card below has other bottle sizes.`,
+        healthWarning,
+      ),
+      markOptional(
+        joinSentences(
+          ...plan.steps,
+          plan.acupoints.length > 0 &&
+            `The points are ${formatList(plan.acupoints.map(({ name }) => name))}.`,
+        ),
+      ),
+      markOptional(schedule),
+      markOptional(joinSentences(...plan.cautions)),
+      askForAge(person),
+    ],
+    citations: citeRecords('condition', [condition]),
+    patternId: pattern.id,
+  };
+}
