@@ -21,8 +21,7 @@ import { PAPERS } from '../src/domain/chat/papers';
 import { ask, listRefs } from './support/chat';
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 400 };
-const WARNING_SENTENCE =
-  /\b(not for|not suitable|avoid|hazardous|interact|leave (it )?out|do not)\b/i;
+const WARNING_SENTENCE = /\b(not for|not suitable|avoid|hazardous|leave (it )?out|do not)\b/i;
 
 const pickFrom = (items) => fc.constantFrom(...items);
 const pickValue = (options) => pickFrom(options.map(({ value }) => value));
@@ -102,6 +101,9 @@ const askFor = (profile, ...prompts) => ask(describeStatedProfile(profile), ...p
 
 /** Precautions and locations name other oils and points without suggesting them. */
 const REFERENCE_TEXT = [
+  ...conditions
+    .getAll()
+    .flatMap(({ patterns }) => patterns.flatMap(({ protocol }) => protocol.cautions ?? [])),
   ...oils
     .getAll()
     .flatMap(({ precautions, hazardous, summary }) =>
