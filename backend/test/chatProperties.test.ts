@@ -101,6 +101,7 @@ const askFor = (profile, ...prompts) => ask(describeStatedProfile(profile), ...p
 
 /** Precautions and locations name other oils and points without suggesting them. */
 const REFERENCE_TEXT = [
+  ...conditions.getAll().flatMap(({ medicineNote }) => medicineNote ?? []),
   ...conditions
     .getAll()
     .flatMap(({ patterns }) => patterns.flatMap(({ protocol }) => protocol.cautions ?? [])),
