@@ -1,24 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { loadAsync } from 'expo-font';
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { useServices } from '../api/services';
-import { TermSheet } from '../components/domain/TermSheet';
 import { FailureMessage } from '../components/state/ErrorBoundary';
 import { StorageNotice } from '../components/state/StorageNotice';
 import { ToastHost } from '../components/state/ToastHost';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { recordClockReading } from '../store/entitlementStore';
-import { useOverlayStore } from '../store/overlayStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { hydrateStores } from '../store/userData';
 import { latinFontAssets } from '../theme/typography';
+import { DeferredFeatures } from './DeferredScreen';
 import { RootNavigator } from './RootNavigator';
 import { useEntitlementChecks } from './useEntitlementChecks';
-
-function TermSheetHost(): ReactElement | null {
-  const termId = useOverlayStore((overlays) => overlays.termId);
-  return termId === null ? null : <TermSheet termId={termId} />;
-}
 
 function LoadedRoot(): ReactElement {
   const hasAcceptedDisclaimer = useSettingsStore(
@@ -30,7 +24,7 @@ function LoadedRoot(): ReactElement {
       {hasAcceptedDisclaimer ? <RootNavigator /> : <WelcomeScreen />}
       <StorageNotice />
       <ToastHost />
-      <TermSheetHost />
+      <DeferredFeatures />
     </>
   );
 }
@@ -38,15 +32,17 @@ function LoadedRoot(): ReactElement {
 /** Renders nothing until the fonts and the stored state have loaded. */
 export function Root(): ReactElement | null {
   const { getCurrentTime } = useServices();
+  const [areFontsLoaded, fontError] = useFonts(latinFontAssets);
   const startup = useQuery({
     queryKey: ['startup'],
     queryFn: async () => {
-      await Promise.all([loadAsync(latinFontAssets), hydrateStores()]);
+      await hydrateStores();
       recordClockReading(getCurrentTime());
       return true;
     },
     staleTime: Infinity,
   });
   if (startup.isError) return <FailureMessage onRetry={startup.refetch} />;
-  return startup.isSuccess ? <LoadedRoot /> : null;
+  // The system font stands in if the fonts fail, so that first aid stays readable.
+  return startup.isSuccess && (areFontsLoaded || fontError) ? <LoadedRoot /> : null;
 }

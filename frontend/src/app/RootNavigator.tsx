@@ -4,11 +4,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StackScreen } from '../components/base/Screen';
 import { ErrorBoundary } from '../components/state/ErrorBoundary';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import { colors } from '../theme/tokens';
 import type { ScreenName, StackParams, TabParams } from '../types/routes';
-import { AccessGate } from './AccessGate';
-import { linking } from './linking';
-import { STACK_ROUTES, TAB_ROUTES } from './screenRoutes';
+import { DeferredScreen } from './DeferredScreen';
+import { linking, STACK_PATHS, TAB_PATHS } from './linking';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -32,8 +32,12 @@ function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
-      {Object.entries(TAB_ROUTES).map(([name, { getComponent }]) => (
-        <Tabs.Screen key={name} name={name as keyof TabParams} getComponent={getComponent} />
+      {Object.keys(TAB_PATHS).map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name as keyof TabParams}
+          component={name === 'Home' ? HomeScreen : DeferredScreen}
+        />
       ))}
     </Tabs.Navigator>
   );
@@ -44,15 +48,13 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer linking={linking} theme={NAVIGATION_THEME} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ route, children }) => (
-          <ErrorBoundary renderFrame={renderErrorFrame}>
-            <AccessGate route={route}>{children}</AccessGate>
-          </ErrorBoundary>
+        screenLayout={({ children }) => (
+          <ErrorBoundary renderFrame={renderErrorFrame}>{children}</ErrorBoundary>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(STACK_ROUTES).map(([name, { getComponent }]) => (
-          <Stack.Screen key={name} name={name as ScreenName} getComponent={getComponent} />
+        {Object.keys(STACK_PATHS).map((name) => (
+          <Stack.Screen key={name} name={name as ScreenName} component={DeferredScreen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

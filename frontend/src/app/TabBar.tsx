@@ -3,11 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/base/AppText';
 import { Icon } from '../components/base/Icon';
+import type { IconName } from '../components/base/iconPaths';
 import { Touchable } from '../components/base/Touchable';
 import { useSettingsStore } from '../store/settingsStore';
 import { colors, spacing } from '../theme/tokens';
 import type { TabParams } from '../types/routes';
-import { TAB_ROUTES } from './screenRoutes';
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home',
+  Search: 'search',
+  Favourites: 'heart',
+  History: 'clock',
+  Settings: 'settings',
+};
 
 /** Five labels fit a 320-point screen up to this scale. */
 const MAX_LABEL_SCALE = 1.5;
@@ -29,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
-              <Icon name={TAB_ROUTES[name as keyof TabParams].icon} size={24} color={color} />
+              <Icon name={TAB_ICONS[name as keyof TabParams]} size={24} color={color} />
             </View>
             <AppText
               variant="label"

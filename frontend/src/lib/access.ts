@@ -2,10 +2,13 @@ import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { articles } from '@fragrant-path/knowledge/library/articles';
 import { conditions } from '@fragrant-path/knowledge/library/conditions';
 import { oils } from '@fragrant-path/knowledge/library/oils';
-import type { StackParams } from '../types/routes';
+import type { ScreenName, TabParams } from '../types/routes';
 
 /** The one rule for what is locked. An unknown id is not locked, so it shows "Not found". */
-export function requiresEntitlement(screenName: keyof StackParams, id?: string): boolean {
+export function requiresEntitlement(
+  screenName: ScreenName | keyof TabParams,
+  id?: string,
+): boolean {
   switch (screenName) {
     case 'Oil':
       return oils.findById(id ?? '')?.free === false;

@@ -1,15 +1,26 @@
 import { create } from 'zustand';
 
 interface Overlays {
-  toast: { message: string; onUndo?: () => void } | null;
+  toast: { message: string; undoActions: (() => void)[] } | null;
   /** The glossary term whose sheet is open. */
   termId: string | null;
 }
 
 export const useOverlayStore = create<Overlays>(() => ({ toast: null, termId: null }));
 
-export function showToast(message: string, onUndo?: () => void): void {
-  useOverlayStore.setState({ toast: { message, onUndo } });
+export function showToast(message: string): void {
+  useOverlayStore.setState({ toast: { message, undoActions: [] } });
+}
+
+/** Deletions accumulate while the toast is visible, so that a double tap cannot make one permanent. */
+export function showUndoToast(message: string, undoDeletion: () => void): void {
+  const undoActions = [...(useOverlayStore.getState().toast?.undoActions ?? []), undoDeletion];
+  useOverlayStore.setState({
+    toast: {
+      message: undoActions.length > 1 ? `Deleted ${undoActions.length} items` : message,
+      undoActions,
+    },
+  });
 }
 
 export function hideToast(): void {

@@ -3,6 +3,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../../theme/tokens';
 import { chineseFontAssets, fontFamilies, type TextVariant } from '../../theme/typography';
+import { getKeyActivationProps } from './keyActivation';
 import { useTextStyle } from './useTextStyle';
 
 export interface AppTextProps extends TextProps {
@@ -67,7 +68,12 @@ export function InlineLink({
   onPress: () => void;
 }): ReactElement {
   return (
-    <TextSpan role="link" onPress={onPress} style={styles.link}>
+    <TextSpan
+      role="link"
+      onPress={onPress}
+      {...getKeyActivationProps('Enter', onPress)}
+      style={styles.link}
+    >
       {children}
     </TextSpan>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toggleItem } from '../../lib/toggleItem';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -55,9 +55,9 @@ export function ChipRow({
   role?: 'group' | 'radiogroup';
 }): ReactElement {
   return (
-    <Row isWrapping role={role} aria-label={label} style={styles.row}>
+    <View role={role} aria-label={label} style={styles.row}>
       {children}
-    </Row>
+    </View>
   );
 }
 
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.softFill,
   },
   selected: { backgroundColor: colors.accent },
-  row: { rowGap: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

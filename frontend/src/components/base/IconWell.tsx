@@ -15,8 +15,8 @@ export function IconWell({ name }: { name: IconName }): ReactElement {
 
 const styles = StyleSheet.create({
   well: {
-    width: 44,
-    height: 44,
+    width: 48,
+    height: 48,
     borderRadius: radii.iconWell,
     alignItems: 'center',
     justifyContent: 'center',

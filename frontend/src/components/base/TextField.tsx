@@ -99,6 +99,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
 const styles = StyleSheet.create({
   input: {
+    outlineColor: colors.accent,
     minHeight: MIN_TOUCH_SIZE + 2,
     paddingVertical: spacing.sm + 2,
     paddingHorizontal: spacing.md,

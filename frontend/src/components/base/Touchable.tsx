@@ -7,8 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { getKeyActivationProps } from './keyActivation';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+interface TouchableProps extends PressableProps {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
 
 /** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
 export function Touchable({
@@ -20,6 +24,9 @@ export function Touchable({
   return (
     <Pressable
       {...pressableProps}
+      {...(role !== 'button' &&
+        !disabled &&
+        getKeyActivationProps(role === 'link' ? 'Enter' : ' ', pressableProps.onPress))}
       role={role}
       disabled={disabled}
       style={({ pressed }) => [

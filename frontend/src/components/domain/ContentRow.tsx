@@ -57,7 +57,7 @@ const ROW_BUILDERS: Record<ContentType, (id: string) => RowContent | undefined> 
       acupoint && {
         title: formatAcupointName(acupoint),
         caption: `${acupoint.chineseName} · ${acupoint.englishName}`,
-        leading: <AcupointThumbnail acupointId={id} size={56} />,
+        leading: <AcupointThumbnail acupointId={id} size={48} />,
       }
     );
   },

@@ -15,31 +15,28 @@ const BOTTOM_OFFSET = 88;
 export function ToastHost(): ReactElement | null {
   const toast = useOverlayStore((overlays) => overlays.toast);
   const insets = useSafeAreaInsets();
+  const canUndo = Boolean(toast?.undoActions.length);
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.onUndo ? UNDO_DURATION_MS : DURATION_MS);
+    const timer = setTimeout(hideToast, canUndo ? UNDO_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, canUndo]);
   if (!toast) return null;
 
   const handleUndo = (): void => {
     hideToast();
-    toast.onUndo?.();
+    for (const undoDeletion of toast.undoActions) undoDeletion();
   };
   return (
     <Row
       role="status"
-      style={[
-        styles.toast,
-        !toast.onUndo && styles.passive,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
+      style={[styles.toast, !canUndo && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <AppText color="textInverse" style={styles.message}>
         {toast.message}
       </AppText>
-      {toast.onUndo && (
+      {canUndo && (
         <Touchable onPress={handleUndo}>
           <AppText variant="bodyStrong" color="textInverse">
             Undo

@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../lib/navigation';
 import { TOOLS } from '../../lib/tools';
 import { setTextDraft } from '../../store/draftStore';
 import { historyStore } from '../../store/historyStore';
-import { showToast } from '../../store/overlayStore';
+import { showUndoToast } from '../../store/overlayStore';
 import { colors } from '../../theme/tokens';
 import type { HistoryRecord } from '../../types/history';
 
@@ -19,7 +19,7 @@ const PRESS_SUPPRESSION_MS = 50;
 function deleteWithUndo(record: HistoryRecord): void {
   historyStore.deleteRecord(record.id);
   setTextDraft(record.id, '');
-  showToast('Deleted', () => historyStore.saveRecord(record));
+  showUndoToast('Deleted', () => historyStore.saveRecord(record));
 }
 
 function renderDeleteAction(): ReactElement {

@@ -7,6 +7,7 @@ import { Column, Grid } from '../../components/base/Layout';
 import { Touchable } from '../../components/base/Touchable';
 import { useAppNavigation } from '../../lib/navigation';
 import { TOOLS } from '../../lib/tools';
+import { useIsEntitled } from '../../store/entitlementStore';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { HomeHero } from './HomeHero';
 import { HomeTile, type HomeTileProps } from './HomeTile';
@@ -26,6 +27,7 @@ const LIBRARY_TILES: HomeTileProps[] = [
 
 export function HomeScreen(): ReactElement {
   const { openScreen } = useAppNavigation();
+  const isEntitled = useIsEntitled();
   return (
     <ScrollView>
       <HomeHero />
@@ -56,6 +58,7 @@ export function HomeScreen(): ReactElement {
                 caption={caption}
                 icon={icon}
                 screenName={startScreen}
+                isLocked={!isEntitled}
               />
             ))}
           </Grid>

@@ -8,15 +8,14 @@ import type { IconName } from '../../components/base/iconPaths';
 import { IconWell } from '../../components/base/IconWell';
 import { Row } from '../../components/base/Layout';
 import { Touchable } from '../../components/base/Touchable';
-import { requiresEntitlement } from '../../lib/access';
 import { useAppNavigation } from '../../lib/navigation';
-import { useIsEntitled } from '../../store/entitlementStore';
 import { radii, spacing } from '../../theme/tokens';
 
 export interface HomeTileProps {
   title: string;
   caption: string;
   icon: IconName;
+  isLocked?: boolean;
   screenName:
     | 'Oils'
     | 'BodySystems'
@@ -28,9 +27,15 @@ export interface HomeTileProps {
     | 'Assessment';
 }
 
-export function HomeTile({ title, caption, icon, screenName }: HomeTileProps): ReactElement {
+export function HomeTile({
+  title,
+  caption,
+  icon,
+  screenName,
+  isLocked,
+}: HomeTileProps): ReactElement {
   const { openScreen } = useAppNavigation();
-  const isLocked = !useIsEntitled() && requiresEntitlement(screenName);
+
   return (
     <Touchable
       aria-label={`${title}, ${caption}${isLocked ? ', Locked' : ''}`}

@@ -9,7 +9,8 @@ import { TextField } from '../../components/base/TextField';
 import { AGE_ERROR, parseAge } from '../../lib/age';
 import { createId } from '../../lib/ids';
 import { toggleItem } from '../../lib/toggleItem';
-import { showToast } from '../../store/overlayStore';
+import { selectLoadedRecords } from '../../store/createRecordStore';
+import { showToast, showUndoToast } from '../../store/overlayStore';
 import { personStore } from '../../store/personStore';
 import { updateSettings } from '../../store/settingsStore';
 import { nameSchema, type Person } from '../../types/records';
@@ -27,7 +28,9 @@ const CAUTION_HINTS: Record<Caution, string> = {
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   const [id] = useState(() => route.params?.id ?? createId('person'));
-  const [storedPerson] = useState(() => personStore.useStore.getState().records[id]);
+  const [storedPerson] = useState(() =>
+    selectLoadedRecords(personStore.useStore.getState()).find((person) => person.id === id),
+  );
   const initialForm = {
     name: storedPerson?.name ?? '',
     age: String(storedPerson?.ageYears ?? ''),
@@ -50,7 +53,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
   };
   const removePerson = (person: Person): void => {
     personStore.deleteRecord(person.id);
-    showToast(`Removed ${person.name}`, () => personStore.saveRecord(person));
+    showUndoToast(`Removed ${person.name}`, () => personStore.saveRecord(person));
     closeScreen();
   };
 

@@ -1,0 +1,41 @@
+import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
+import { oils } from '@fragrant-path/knowledge/library/oils';
+import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
+import { findTermMentions } from '@fragrant-path/knowledge/mentions/findTermMentions';
+import { findRedFlags } from '@fragrant-path/knowledge/redFlags/findRedFlags';
+import { search } from '@fragrant-path/knowledge/search/search';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { chineseFontAssets } from '../theme/typography';
+import { SCREEN_LOADERS } from './screenLoaders';
+
+const TASK_INTERVAL_MS = 20;
+const SAMPLE_TEXT = 'lavender for a headache';
+
+const WARM_UP_TASKS: (() => unknown)[] = [
+  () => oils.getAll(),
+  () => acupoints.getAll(),
+  () => Object.values(SCREEN_LOADERS).map((loadScreen) => loadScreen()),
+  () => findTermMentions(SAMPLE_TEXT),
+  () => findRedFlags(SAMPLE_TEXT),
+  () => search(SAMPLE_TEXT),
+  () => require('react-native-reanimated'),
+  () => require('react-native-gesture-handler'),
+  () => require('@gorhom/bottom-sheet'),
+  () => require('react-native-markdown-display'),
+  () => findMentions(SAMPLE_TEXT),
+];
+
+/** Pays first-use costs in the background, one task at a time, so that no tap has to. */
+export function useWarmUp(): void {
+  const [taskIndex, setTaskIndex] = useState(0);
+  useFonts(chineseFontAssets);
+  useEffect(() => {
+    if (taskIndex === WARM_UP_TASKS.length) return;
+    const timer = setTimeout(() => {
+      WARM_UP_TASKS[taskIndex]();
+      setTaskIndex(taskIndex + 1);
+    }, TASK_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [taskIndex]);
+}
