@@ -29,7 +29,7 @@ const UNCITED_ANSWER: AiReply = {
 const FOLLOW_UP_QUESTION: AiReply = {
   ...BASE_REPLY,
   text: 'Canned question: which of these apply?',
-  choices: ['Chills', 'Stiff neck', NONE_CHOICE, UNSURE_CHOICE],
+  choices: ['Chills', 'Worse in wind', NONE_CHOICE, UNSURE_CHOICE],
 };
 const KNOWN_CONCLUSION: AiReply = {
   ...BASE_REPLY,
