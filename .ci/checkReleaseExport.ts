@@ -1,7 +1,8 @@
 // Exports the release entry for every platform, and fails if a stand-in from dev/ is in a bundle.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { exportApp } from '../dev/exportApp';
+import { exportRelease } from '../dev/exportApp';
+import { listFilePaths } from '../scripts/listFilePaths';
 
 const APP_MARKER = 'No saved results yet';
 const STAND_IN_MARKERS = {
@@ -13,16 +14,13 @@ const STAND_IN_MARKERS = {
 
 /** Hermes bytecode stores ASCII strings unchanged, so one search covers it and JavaScript. */
 function readBundles(exportDirectory: string): string {
-  return readdirSync(path.join(exportDirectory, '_expo'), { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), 'latin1'))
+  return listFilePaths(path.join(exportDirectory, '_expo'))
+    .map((filePath) => readFileSync(filePath, 'latin1'))
     .join('\n');
 }
 
 for (const platform of ['ios', 'android', 'web'] as const) {
-  const bundles = readBundles(
-    exportApp('frontend', platform, { EXPO_PUBLIC_BACKEND_URL: 'http://127.0.0.1:8792' }),
-  );
+  const bundles = readBundles(exportRelease(platform));
   if (!bundles.includes(APP_MARKER))
     throw new Error(`The ${platform} bundle lacks the app marker "${APP_MARKER}"`);
   for (const [sourcePath, marker] of Object.entries(STAND_IN_MARKERS)) {

@@ -2,12 +2,14 @@ import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { EXPO_CLI_PATH, OFFLINE_EXPO_ENVIRONMENT } from './expoEnvironment';
 
+type Platform = 'web' | 'android' | 'ios';
+
 const PROJECT_ROOT = path.join(__dirname, '..');
 
 /** Makes a production export of an Expo project, given relative to the root, and returns its directory. */
 export function exportApp(
   projectPath: string,
-  platform: 'web' | 'android' | 'ios',
+  platform: Platform,
   environment: Record<string, string> = {},
 ): string {
   const projectDirectory = path.join(PROJECT_ROOT, projectPath);
@@ -33,4 +35,9 @@ export function exportApp(
     },
   );
   return outputDirectory;
+}
+
+/** Exports the release entry for checks and benchmarks, which send no request to its backend. */
+export function exportRelease(platform: Platform): string {
+  return exportApp('frontend', platform, { EXPO_PUBLIC_BACKEND_URL: 'http://127.0.0.1:8792' });
 }

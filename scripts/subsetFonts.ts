@@ -1,8 +1,9 @@
 // Cuts the bundled fonts to the glyphs that the app uses.
 // Usage: npm run assets:fonts -- <node_modules directory holding the source font packages>
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import subsetFont from 'subset-font';
+import { listFilePaths } from './listFilePaths';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'frontend/assets/fonts');
@@ -19,9 +20,9 @@ const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 function readUsedCharacters(): string[] {
   const texts = TEXT_DIRECTORIES.flatMap((directory) =>
-    readdirSync(path.join(PROJECT_ROOT, directory), { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile())
-      .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), 'utf8')),
+    listFilePaths(path.join(PROJECT_ROOT, directory)).map((filePath) =>
+      readFileSync(filePath, 'utf8'),
+    ),
   );
   return [...new Set(texts.join(''))];
 }
