@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -6,6 +8,9 @@ const createScreenProject = (platform) => ({
   setupFiles: ['<rootDir>/../test/screens/setup.js'],
   testMatch: ['**/*.test.ts?(x)'],
   // Metro uses these sources. The worklets plugin does not recognise the precompiled builds.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@gorhom|'),
+  ),
   moduleNameMapper: {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':

@@ -105,7 +105,7 @@ test('deleting all data returns to the disclaimer', async () => {
 
 test('unreadable storage shows Retry instead of an empty app', async () => {
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Test read failure'));
-  await renderApp('');
+  await renderApp('history');
   fireEvent.press(await findText('Retry'));
-  expect(await findText('For Sample adult')).toBeOnTheScreen();
+  expect(await findText('Lower back, aching')).toBeOnTheScreen();
 });

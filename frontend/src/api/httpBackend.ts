@@ -1,9 +1,14 @@
 import { aiReplySchema, entitlementReplySchema } from '@fragrant-path/knowledge/api/contract';
-import axios, { isAxiosError } from 'axios';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import { create as createAxios, isAxiosError } from 'axios';
 import type { ZodType } from 'zod';
 import { ApiError, type ApiErrorCode, type BackendClient } from './backend';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
+
+const getHttpClient = memoize(() =>
+  createAxios({ timeout: REQUEST_TIMEOUT_MS, withCredentials: false }),
+);
 
 const ERROR_CODES_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {
   401: 'unauthorized',
@@ -20,10 +25,9 @@ async function postJson<Reply>(
   const abortController = new AbortController();
   const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const response = await axios.post(url, body, {
-      timeout: REQUEST_TIMEOUT_MS,
+    const response = await getHttpClient().post(url, body, {
       signal: abortController.signal,
-      withCredentials: false,
+
       headers: pass === undefined ? {} : { Authorization: `Bearer ${pass}` },
     });
     return replySchema.parse(response.data);

@@ -1,24 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
-import { useServices } from '../api/services';
 import { FailureMessage } from '../components/state/ErrorBoundary';
 import { StorageNotice } from '../components/state/StorageNotice';
 import { ToastHost } from '../components/state/ToastHost';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
-import { recordClockReading } from '../store/entitlementStore';
+import { hydrateStore } from '../store/createPersistedStore';
 import { useSettingsStore } from '../store/settingsStore';
-import { hydrateStores } from '../store/userData';
 import { latinFontAssets } from '../theme/typography';
 import { DeferredFeatures } from './DeferredScreen';
 import { RootNavigator } from './RootNavigator';
-import { useEntitlementChecks } from './useEntitlementChecks';
 
-function LoadedRoot(): ReactElement {
+/** Renders nothing until the fonts and the settings have loaded. */
+export function Root(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(latinFontAssets);
   const hasAcceptedDisclaimer = useSettingsStore(
     (settings) => settings.disclaimerAcceptedAt !== null,
   );
-  useEntitlementChecks();
+  const settingsQuery = useQuery({
+    queryKey: ['settings'],
+    queryFn: () => hydrateStore(useSettingsStore).then(() => true),
+    staleTime: Infinity,
+  });
+  if (settingsQuery.isError) return <FailureMessage onRetry={settingsQuery.refetch} />;
+  // The system font stands in if the fonts fail, so that first aid stays readable.
+  if (settingsQuery.isPending || !(areFontsLoaded || fontError)) return null;
   return (
     <>
       {hasAcceptedDisclaimer ? <RootNavigator /> : <WelcomeScreen />}
@@ -27,22 +33,4 @@ function LoadedRoot(): ReactElement {
       <DeferredFeatures />
     </>
   );
-}
-
-/** Renders nothing until the fonts and the stored state have loaded. */
-export function Root(): ReactElement | null {
-  const { getCurrentTime } = useServices();
-  const [areFontsLoaded, fontError] = useFonts(latinFontAssets);
-  const startup = useQuery({
-    queryKey: ['startup'],
-    queryFn: async () => {
-      await hydrateStores();
-      recordClockReading(getCurrentTime());
-      return true;
-    },
-    staleTime: Infinity,
-  });
-  if (startup.isError) return <FailureMessage onRetry={startup.refetch} />;
-  // The system font stands in if the fonts fail, so that first aid stays readable.
-  return startup.isSuccess && (areFontsLoaded || fontError) ? <LoadedRoot /> : null;
 }

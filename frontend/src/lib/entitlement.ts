@@ -1,7 +1,7 @@
 import type { Entitlement } from '@fragrant-path/knowledge/taxonomy';
 import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import type { EntitlementCache } from '../types/settings';
+import type { EntitlementCache } from '../types/access';
 
 const OFFLINE_WINDOW_HOURS = 72;
 /** Allows for automatic clock corrections. */

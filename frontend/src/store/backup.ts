@@ -8,8 +8,8 @@ import { historyStore } from './historyStore';
 import { personStore } from './personStore';
 import { SETTINGS_STORE_NAME, useSettingsStore } from './settingsStore';
 import { SHELF_STORE_NAME, useShelfStore } from './shelfStore';
-import { getStorageKey, useStorageStatusStore } from './storage';
-import { hydrateStores } from './userData';
+import { getStorageKey } from './storage';
+import { reloadStores } from './userData';
 
 type StorageEntry = [key: string, serialized: string];
 
@@ -70,8 +70,6 @@ export async function importBackup(imported: Backup): Promise<number> {
   const local = await createBackup();
   const merged = mergeBackups(local, imported);
   await writeAtomically(toStorageEntries(merged));
-  // Retrying an older failed write would overwrite its merged value.
-  useStorageStatusStore.setState({ failedWrites: {} });
-  await hydrateStores();
+  await reloadStores();
   return countRecords(merged) - countRecords(local);
 }

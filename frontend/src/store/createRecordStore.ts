@@ -1,6 +1,5 @@
-import type { ZodType } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { getStorageKey, readValues, removeValue, writeValue } from './storage';
+import { getStorageKey, readValues, removeValue, writeValue, type Parser } from './storage';
 
 interface RecordState<Item> {
   /** Every stored id in descending order, whether or not its record has been read. */
@@ -30,7 +29,7 @@ function sortIdsDescending(ids: string[]): string[] {
 /** Creates a store with one storage key per record. Changes reach the screen first and storage second. */
 export function createRecordStore<Item extends { id: string }>(
   name: string,
-  getSchema: () => ZodType<Item>,
+  parseRecord: Parser<Item>,
 ): RecordStore<Item> {
   const useStore = create<RecordState<Item>>(() => ({ ids: [], records: {} }));
   const keyPrefix = getStorageKey(`${name}/`);
@@ -46,7 +45,7 @@ export function createRecordStore<Item extends { id: string }>(
   async function loadRecords(requestedIds: string[]): Promise<void> {
     const unreadIds = requestedIds.filter((id) => !useStore.getState().records[id]);
     if (unreadIds.length === 0) return;
-    const items = await readValues(unreadIds.map(getKey), getSchema());
+    const items = await readValues(unreadIds.map(getKey), parseRecord);
     const loadedRecords = Object.fromEntries(items.map((item) => [item.id, item]));
     const invalidIds = new Set(unreadIds.filter((id) => !loadedRecords[id]));
     useStore.setState(({ ids, records }) => ({

@@ -3,10 +3,14 @@ import { createPersistedStore } from './createPersistedStore';
 
 export const DRAFT_STORE_NAME = 'drafts';
 
-export const useDraftStore = createPersistedStore(DRAFT_STORE_NAME, draftsSchema, {
-  texts: {},
-  assessmentAnswers: {},
-});
+export const useDraftStore = createPersistedStore(
+  DRAFT_STORE_NAME,
+  (value) => draftsSchema.safeParse(value).data,
+  {
+    texts: {},
+    assessmentAnswers: {},
+  },
+);
 
 /** `key` is a session id, a tool name for a session not yet started, or a favourite id. */
 export function useTextDraft(key: string): string {

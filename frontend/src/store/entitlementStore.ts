@@ -1,14 +1,14 @@
 import type { Entitlement } from '@fragrant-path/knowledge/taxonomy';
 import { create } from 'zustand';
 import { getEffectiveEntitlement, grantsAccess } from '../lib/entitlement';
-import { entitlementCacheSchema } from '../types/settings';
+import { entitlementCacheSchema } from '../types/access';
 import { createPersistedStore } from './createPersistedStore';
 
 export const ENTITLEMENT_STORE_NAME = 'entitlement';
 
 export const useEntitlementCacheStore = createPersistedStore(
   ENTITLEMENT_STORE_NAME,
-  entitlementCacheSchema,
+  (value) => entitlementCacheSchema.safeParse(value).data,
   {
     entitlement: 'none',
     entitlementCheckedAt: null,

@@ -1,7 +1,10 @@
 import { favouriteSchema, type Favourite, type FavouriteTarget } from '../types/records';
 import { createRecordStore } from './createRecordStore';
 
-export const favouriteStore = createRecordStore('favourites', () => favouriteSchema);
+export const favouriteStore = createRecordStore(
+  'favourites',
+  (value) => favouriteSchema.safeParse(value).data,
+);
 
 export function getFavouriteId({ targetType, targetId }: FavouriteTarget): string {
   return `${targetType}:${targetId}`;

@@ -3,7 +3,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { historyRecordSchema, type HistoryRecord } from '../types/history';
 import { createRecordStore, selectLoadedRecords } from './createRecordStore';
 
-export const historyStore = createRecordStore('history', () => historyRecordSchema);
+export const historyStore = createRecordStore(
+  'history',
+  (value) => historyRecordSchema.safeParse(value).data,
+);
 
 interface HistoryRecords {
   records: HistoryRecord[];

@@ -3,7 +3,10 @@ import { personSchema, type Person } from '../types/records';
 import { createRecordStore, selectLoadedRecords } from './createRecordStore';
 import { useSettingsStore } from './settingsStore';
 
-export const personStore = createRecordStore('people', () => personSchema);
+export const personStore = createRecordStore(
+  'people',
+  (value) => personSchema.safeParse(value).data,
+);
 
 /** Returns the household in the order it was added. */
 export function usePeople(): Person[] {

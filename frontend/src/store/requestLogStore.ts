@@ -1,12 +1,16 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { requestLogSchema } from '../types/settings';
+import { requestLogSchema } from '../types/access';
 import { createPersistedStore } from './createPersistedStore';
 
 export const MAX_REQUESTS_PER_HOUR = 30;
 
-export const useRequestLogStore = createPersistedStore('request-log', requestLogSchema, {
-  timestampsMs: [],
-});
+export const useRequestLogStore = createPersistedStore(
+  'request-log',
+  (value) => requestLogSchema.safeParse(value).data,
+  {
+    timestampsMs: [],
+  },
+);
 
 /** Logs one AI request and returns true, or returns false if the hourly limit is reached. */
 export function reserveRequest(now: Date): boolean {

@@ -1,9 +1,9 @@
-import { settingsSchema, type Settings } from '../types/settings';
+import { parseSettings, type Settings } from '../types/settings';
 import { createPersistedStore } from './createPersistedStore';
 
 export const SETTINGS_STORE_NAME = 'settings';
 
-export const useSettingsStore = createPersistedStore(SETTINGS_STORE_NAME, settingsSchema, {
+export const useSettingsStore = createPersistedStore(SETTINGS_STORE_NAME, parseSettings, {
   textScale: 1,
   disclaimerAcceptedAt: null,
   aiConsentAt: null,

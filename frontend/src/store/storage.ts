@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
 import { create } from 'zustand';
 import { parseJson } from '../lib/json';
 
@@ -7,15 +6,21 @@ export const STORAGE_NAMESPACE = 'fragrant-path/';
 const VERSION_PREFIX = `${STORAGE_NAMESPACE}v1/`;
 const QUARANTINE_PREFIX = `${STORAGE_NAMESPACE}quarantine/`;
 
+/** Returns undefined if `value` is invalid. */
+export type Parser<Value> = (value: unknown) => Value | undefined;
+
 interface StorageStatus {
   /** Serialized values that could not be written, by key. `null` is a failed removal. */
   failedWrites: Record<string, string | null>;
   quarantinedCount: number;
+  /** False until every store but the settings has been read, which happens after the first screen. */
+  areRecordsLoaded: boolean;
 }
 
 export const useStorageStatusStore = create<StorageStatus>(() => ({
   failedWrites: {},
   quarantinedCount: 0,
+  areRecordsLoaded: false,
 }));
 
 export function getStorageKey(name: string): string {
@@ -64,13 +69,16 @@ async function quarantineValue(key: string, serialized: string): Promise<void> {
 }
 
 /** Returns the valid values among `keys`. Invalid ones are moved to quarantine, not deleted. */
-export async function readValues<Value>(keys: string[], schema: ZodType<Value>): Promise<Value[]> {
+export async function readValues<Value>(
+  keys: string[],
+  parseValue: Parser<Value>,
+): Promise<Value[]> {
   if (keys.length === 0) return [];
   const values: Value[] = [];
   for (const [key, serialized] of await AsyncStorage.multiGet(keys)) {
     if (serialized === null) continue;
-    const result = schema.safeParse(parseJson(serialized));
-    if (result.success) values.push(result.data);
+    const value = parseValue(parseJson(serialized));
+    if (value !== undefined) values.push(value);
     else await quarantineValue(key, serialized);
   }
   return values;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { hydrateStore } from './createPersistedStore';
 import { useDraftStore } from './draftStore';
 import { ENTITLEMENT_STORE_NAME, useEntitlementCacheStore } from './entitlementStore';
 import { favouriteStore } from './favouriteStore';
@@ -10,26 +11,25 @@ import { useSettingsStore } from './settingsStore';
 import { useShelfStore } from './shelfStore';
 import { getStorageKey, STORAGE_NAMESPACE, useStorageStatusStore } from './storage';
 
-/** Replaces every store's state with what storage holds. Rejects if storage cannot be read. */
-export async function hydrateStores(): Promise<void> {
+/** Reads every store but the settings from storage. Rejects if storage cannot be read. */
+export async function hydrateRecords(): Promise<void> {
   const allKeys = await AsyncStorage.getAllKeys();
   for (const store of [favouriteStore, personStore, historyStore]) store.indexKeys(allKeys);
-  const persistedStores = [
-    useSettingsStore,
-    useEntitlementCacheStore,
-    useShelfStore,
-    useDraftStore,
-    useRequestLogStore,
-  ];
   await Promise.all([
     favouriteStore.loadAllRecords(),
     personStore.loadAllRecords(),
-    ...persistedStores.map((store) => store.persist.rehydrate()),
+    ...[useEntitlementCacheStore, useShelfStore, useDraftStore, useRequestLogStore].map(
+      hydrateStore,
+    ),
   ]);
-  // rehydrate() resolves even if its read fails. Going on would overwrite the data with defaults.
-  const failedStore = persistedStores.find((store) => !store.persist.hasHydrated());
-  if (failedStore)
-    throw new Error(`Could not read storage key "${failedStore.persist.getOptions().name}"`);
+  useStorageStatusStore.setState({ areRecordsLoaded: true });
+}
+
+/** Call after rewriting storage directly. It drops any pending Undo or Retry, which would restore old values. */
+export async function reloadStores(): Promise<void> {
+  hideToast();
+  useStorageStatusStore.setState({ failedWrites: {}, quarantinedCount: 0 });
+  await Promise.all([hydrateStore(useSettingsStore), hydrateRecords()]);
 }
 
 /** Deletes every record, quarantined ones included, except the entitlement cache. */
@@ -40,8 +40,5 @@ export async function deleteUserData(): Promise<void> {
       (key) => key.startsWith(STORAGE_NAMESPACE) && key !== getStorageKey(ENTITLEMENT_STORE_NAME),
     ),
   );
-  // A pending Undo or Retry would write deleted data back.
-  hideToast();
-  useStorageStatusStore.setState(useStorageStatusStore.getInitialState());
-  await hydrateStores();
+  await reloadStores();
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { historyRecordSchema } from './history';
 import { draftsSchema, favouriteSchema, personSchema, shelfSchema } from './records';
-import { settingsSchema } from './settings';
+import { TEXT_SCALES } from './settings';
 
 export const BACKUP_APP_ID = 'fragrant-path';
 export const BACKUP_FORMAT_VERSION = 1;
@@ -14,7 +14,7 @@ export const backupHeaderSchema = z.object({
 /** It has no entitlement field, and unknown fields are dropped, so an import cannot grant access. */
 export const backupSchema = backupHeaderSchema.extend({
   exportedAt: z.iso.datetime(),
-  settings: settingsSchema.pick({ textScale: true, activePersonId: true }),
+  settings: z.object({ textScale: z.literal(TEXT_SCALES), activePersonId: z.string().nullable() }),
   favourites: z.array(favouriteSchema),
   people: z.array(personSchema),
   shelf: shelfSchema,

@@ -5,6 +5,7 @@ import { getStatedContext } from '../../lib/chat/statedContext';
 import { useAppNavigation } from '../../lib/navigation';
 import type { SavedPattern } from '../../types/history';
 import { AppText, Heading } from '../base/AppText';
+import { BelowFold } from '../base/BelowFold';
 import { Button } from '../base/Button';
 import { Card } from '../base/Card';
 import { Column } from '../base/Layout';
@@ -56,12 +57,14 @@ export function SavedPatternView({
         )}
       </Card>
       <DoctorAdvice seeDoctor={savedPattern.seeDoctor} medicineNote={savedPattern.medicineNote} />
-      <SavedProtocolCard
-        savedPlan={savedPattern.personalPlan}
-        protocol={pattern?.protocol}
-        context={getStatedContext(statedProfile, pattern?.condition)}
-        onSave={(personalPlan) => onChange({ ...savedPattern, personalPlan })}
-      />
+      <BelowFold>
+        <SavedProtocolCard
+          savedPlan={savedPattern.personalPlan}
+          protocol={pattern?.protocol}
+          context={getStatedContext(statedProfile, pattern?.condition)}
+          onSave={(personalPlan) => onChange({ ...savedPattern, personalPlan })}
+        />
+      </BelowFold>
     </>
   );
 }

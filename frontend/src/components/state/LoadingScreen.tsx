@@ -5,7 +5,7 @@ import { Spinner } from './Spinner';
 export function LoadingScreen({ title }: { title: string }): ReactElement {
   return (
     <StackScreen title={title}>
-      <Spinner label="Loading" />
+      <Spinner label="Loading" isCentered />
     </StackScreen>
   );
 }

@@ -3,6 +3,7 @@ import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { IconButton } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { Column, Row } from '../../components/base/Layout';
@@ -54,27 +55,29 @@ export function AcupointScreen({ route }: ScreenProps<'Acupoint'>): ReactElement
           <TextList items={[...acupoint.cautions, GENERAL_CAUTION]} />
           <PersonPicker />
         </Card>
-        <Card title="How to find it">
-          <GlossaryText variant="bodyStrong" text={acupoint.location} />
-          <TextList items={acupoint.findingSteps} isOrdered />
-          {acupoint.locationNote !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {acupoint.locationNote}
-            </AppText>
-          )}
-        </Card>
-        <Card title="How to press it">
-          <AppText>{acupoint.howToPress}</AppText>
-        </Card>
-        <Card title="Traditional uses">
-          <TextList items={acupoint.uses} />
-        </Card>
-        {acupoint.patternIds.length > 0 && (
-          <Card title="Linked patterns">
-            <RelatedPatterns patterns={acupoint.patternIds.map(patterns.getById)} />
+        <BelowFold>
+          <Card title="How to find it">
+            <GlossaryText variant="bodyStrong" text={acupoint.location} />
+            <TextList items={acupoint.findingSteps} isOrdered />
+            {acupoint.locationNote !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {acupoint.locationNote}
+              </AppText>
+            )}
           </Card>
-        )}
-        <NoteEditor targetType="acupoint" targetId={id} />
+          <Card title="How to press it">
+            <AppText>{acupoint.howToPress}</AppText>
+          </Card>
+          <Card title="Traditional uses">
+            <TextList items={acupoint.uses} />
+          </Card>
+          {acupoint.patternIds.length > 0 && (
+            <Card title="Linked patterns">
+              <RelatedPatterns patterns={acupoint.patternIds.map(patterns.getById)} />
+            </Card>
+          )}
+          <NoteEditor targetType="acupoint" targetId={id} />
+        </BelowFold>
       </ScrollBody>
     </StackScreen>
   );

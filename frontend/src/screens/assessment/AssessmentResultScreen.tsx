@@ -6,6 +6,7 @@ import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
 import { EMPTY_PROFILE_CONTEXT } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { ReactElement } from 'react';
 import { AppText, Heading } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Card, SummaryCard } from '../../components/base/Card';
 import { Grid } from '../../components/base/Layout';
 import { ScrollBody, StackScreen } from '../../components/base/Screen';
@@ -67,22 +68,24 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
             }))}
           />
         </Card>
-        <Grid>
-          {rows.map((row) => (
-            <ScoreCard key={row.constitution.id} {...row} />
-          ))}
-        </Grid>
-        <ConstitutionGuidance
-          constitution={primary}
-          protocolCard={
-            <SavedProtocolCard
-              savedPlan={record.personalPlan}
-              protocol={primary.protocol}
-              context={EMPTY_PROFILE_CONTEXT}
-              onSave={(personalPlan) => historyStore.saveRecord({ ...record, personalPlan })}
-            />
-          }
-        />
+        <BelowFold>
+          <Grid>
+            {rows.map((row) => (
+              <ScoreCard key={row.constitution.id} {...row} />
+            ))}
+          </Grid>
+          <ConstitutionGuidance
+            constitution={primary}
+            protocolCard={
+              <SavedProtocolCard
+                savedPlan={record.personalPlan}
+                protocol={primary.protocol}
+                context={EMPTY_PROFILE_CONTEXT}
+                onSave={(personalPlan) => historyStore.saveRecord({ ...record, personalPlan })}
+              />
+            }
+          />
+        </BelowFold>
       </ScrollBody>
     </StackScreen>
   );

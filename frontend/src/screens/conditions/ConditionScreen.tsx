@@ -2,6 +2,7 @@ import { conditions } from '@fragrant-path/knowledge/library/conditions';
 import { getConditionContext } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Section } from '../../components/base/Card';
 import { Column } from '../../components/base/Layout';
 import { ScrollBody, StackScreen } from '../../components/base/Screen';
@@ -50,7 +51,9 @@ export function ConditionScreen({ route, navigation }: ScreenProps<'Condition'>)
           {pattern && <PatternDetail pattern={pattern} />}
           <DoctorAdvice seeDoctor={condition.seeDoctor} medicineNote={condition.medicineNote} />
           {pattern && (
-            <ProtocolCard protocol={pattern.protocol} context={getConditionContext(condition)} />
+            <BelowFold>
+              <ProtocolCard protocol={pattern.protocol} context={getConditionContext(condition)} />
+            </BelowFold>
           )}
         </Column>
         <NoteEditor targetType="condition" targetId={id} />

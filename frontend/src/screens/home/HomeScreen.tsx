@@ -8,6 +8,7 @@ import { Touchable } from '../../components/base/Touchable';
 import { useAppNavigation } from '../../lib/navigation';
 import { TOOLS } from '../../lib/tools';
 import { useIsEntitled } from '../../store/entitlementStore';
+import { useStorageStatusStore } from '../../store/storage';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { HomeHero } from './HomeHero';
 import { HomeTile, type HomeTileProps } from './HomeTile';
@@ -28,6 +29,7 @@ const LIBRARY_TILES: HomeTileProps[] = [
 export function HomeScreen(): ReactElement {
   const { openScreen } = useAppNavigation();
   const isEntitled = useIsEntitled();
+  const areRecordsLoaded = useStorageStatusStore((status) => status.areRecordsLoaded);
   return (
     <ScrollView>
       <HomeHero />
@@ -58,12 +60,12 @@ export function HomeScreen(): ReactElement {
                 caption={caption}
                 icon={icon}
                 screenName={startScreen}
-                isLocked={!isEntitled}
+                isLocked={areRecordsLoaded && !isEntitled}
               />
             ))}
           </Grid>
         </Section>
-        <RecentResults />
+        {areRecordsLoaded && <RecentResults />}
       </Column>
     </ScrollView>
   );

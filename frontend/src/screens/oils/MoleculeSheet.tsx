@@ -3,6 +3,7 @@ import { findRichestOils } from '@fragrant-path/knowledge/library/moleculeSource
 import { molecules } from '@fragrant-path/knowledge/library/oils';
 import type { ReactElement } from 'react';
 import { Heading } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Panel } from '../../components/base/Card';
 import { Column, Grid } from '../../components/base/Layout';
 import { Sheet } from '../../components/base/Sheet';
@@ -40,18 +41,20 @@ export function MoleculeSheet({
         <LabelledValue label="ChEMBL">{molecule.chemblId ?? 'No id found'}</LabelledValue>
         <LabelledValue label="PubChem">{`CID ${molecule.pubchemCid}`}</LabelledValue>
       </Grid>
-      <Column>
-        <Heading level={3}>Oils richest in it</Heading>
-        {findRichestOils(moleculeId).map(({ oil, component }) => (
-          <ContentRow
-            key={oil.id}
-            type="oil"
-            id={oil.id}
-            caption={formatPercentRange(component)}
-            onOpen={onClose}
-          />
-        ))}
-      </Column>
+      <BelowFold>
+        <Column>
+          <Heading level={3}>Oils richest in it</Heading>
+          {findRichestOils(moleculeId).map(({ oil, component }) => (
+            <ContentRow
+              key={oil.id}
+              type="oil"
+              id={oil.id}
+              caption={formatPercentRange(component)}
+              onOpen={onClose}
+            />
+          ))}
+        </Column>
+      </BelowFold>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { capitalize, formatCount } from '@fragrant-path/knowledge/formatting';
 import type { Blend, Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Card } from '../../components/base/Card';
 import { Column } from '../../components/base/Layout';
 import { ScrollBody, StackScreen } from '../../components/base/Screen';
@@ -61,13 +62,15 @@ export function OilScreen({ route }: ScreenProps<'Oil'>): ReactElement {
       <ScrollBody>
         <OilOverview oil={oil} />
         <OilSafety oil={oil} />
-        <OilEffects oil={oil} />
-        {oil.kind === 'blend' && <BlendOils blend={oil} />}
-        {oil.kind === 'blend' && <ProtocolCard title="Recipe" protocol={getBlendProtocol(oil)} />}
-        <OilComposition oil={oil} />
-        {oil.kind === 'single' && <OilCitations oil={oil} />}
-        {oil.kind === 'single' && <OilUses oil={oil} />}
-        <NoteEditor targetType="oil" targetId={oil.id} />
+        <BelowFold>
+          <OilEffects oil={oil} />
+          {oil.kind === 'blend' && <BlendOils blend={oil} />}
+          {oil.kind === 'blend' && <ProtocolCard title="Recipe" protocol={getBlendProtocol(oil)} />}
+          <OilComposition oil={oil} />
+          {oil.kind === 'single' && <OilCitations oil={oil} />}
+          {oil.kind === 'single' && <OilUses oil={oil} />}
+          <NoteEditor targetType="oil" targetId={oil.id} />
+        </BelowFold>
       </ScrollBody>
     </StackScreen>
   );

@@ -10,6 +10,7 @@ import {
 import type { SafetyTopic } from '@fragrant-path/knowledge/schemas/safety';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Card } from '../../components/base/Card';
 import { IconWell } from '../../components/base/IconWell';
 import { ListRow } from '../../components/base/ListRow';
@@ -55,21 +56,23 @@ export function SafetyScreen(): ReactElement {
           onPress={() => openScreen('OilCautions')}
         />
         {topics.filter(({ isFirstAid }) => isFirstAid).map(renderTopic)}
-        <Card
-          title="Dilution by age"
-          caption={`For all oils together, at ${DROPS_PER_ML} drops per ml. Many oils have a lower limit of their own. For children we use the published recommended figures, not the higher maximums.`}
-        >
-          {DILUTION_ROWS.map(({ label, maxPct }) => (
-            <LabelledValue key={label} label={label}>
-              {describeLimit(maxPct)}
-            </LabelledValue>
-          ))}
-          <AppText variant="caption" color="textSecondary">
-            The amounts we give for baths, compresses and inhaling are our own cautious figures.
-          </AppText>
-          <SourceLinks sourceIds={DILUTION_SOURCE_IDS} />
-        </Card>
-        {topics.filter(({ isFirstAid }) => !isFirstAid).map(renderTopic)}
+        <BelowFold>
+          <Card
+            title="Dilution by age"
+            caption={`For all oils together, at ${DROPS_PER_ML} drops per ml. Many oils have a lower limit of their own. For children we use the published recommended figures, not the higher maximums.`}
+          >
+            {DILUTION_ROWS.map(({ label, maxPct }) => (
+              <LabelledValue key={label} label={label}>
+                {describeLimit(maxPct)}
+              </LabelledValue>
+            ))}
+            <AppText variant="caption" color="textSecondary">
+              The amounts we give for baths, compresses and inhaling are our own cautious figures.
+            </AppText>
+            <SourceLinks sourceIds={DILUTION_SOURCE_IDS} />
+          </Card>
+          {topics.filter(({ isFirstAid }) => !isFirstAid).map(renderTopic)}
+        </BelowFold>
       </ScrollBody>
     </StackScreen>
   );
