@@ -140,3 +140,30 @@ describe('describeStatedProfile', () => {
     );
   });
 });
+
+describe('extractStatedProfile on shorthand', () => {
+  test.each([
+    '38 weeks and so done',
+    'What helps backache?.\n22 wks, by the way',
+    'my wife’s 37 weeks',
+    'six months gone',
+    'is it ok when expecting',
+  ])('reads a pregnancy in %j', (text) => {
+    expect(extractStatedProfile(text)).toEqual({ cautions: ['pregnancy'] });
+  });
+
+  test.each([
+    '12 weeks of coughing',
+    'I look six months pregnant after bread',
+    'inhaling peppermint',
+  ])('reads no caution in %j', (text) => {
+    expect(extractStatedProfile(text).cautions).toEqual([]);
+  });
+
+  test('reads an age after a contracted "is"', () => {
+    expect(extractStatedProfile('my son’s 8, can he use it')).toEqual({
+      ageYears: 8,
+      cautions: [],
+    });
+  });
+});

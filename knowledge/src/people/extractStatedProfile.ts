@@ -41,12 +41,20 @@ const AGE_UNITS = [
   ['day', 365],
 ] as const;
 
+/** On pregnancy forums a message often opens with only "38 weeks". Each line may be one message. */
+const GESTATION_SHORTHAND =
+  /^(?:currently |at |almost |nearly )?[1-4]\d ?(?:weeks|wks|w)(?= ?[,+]|\.(?!\n)| (?:and|today|now|here|tomorrow)\b)/gim;
+/** Normalisation drops a noun's "’s", which before an age or a gestation stands for "is". */
+const CONTRACTED_IS =
+  /\b((?:wife|partner|girlfriend|sister|friend|client)(?=..\s\d+ ?(?:weeks|wks))|(?:grand)?(?:son|daughter)|baby|child|kid|boy|girl)['’]s(?= (?:only |just |nearly )?\d)/gi;
+
 const getCautionMatcher = memoize(() =>
   createConceptMatcher(contentLoaders.cautionConcepts() as Concept[]),
 );
 
 /** Reads whom a message is about. Of several people, it returns the youngest age and all cautions. */
-export function extractStatedProfile(text: string): StatedProfile {
+export function extractStatedProfile(message: string): StatedProfile {
+  const text = message.replace(GESTATION_SHORTHAND, '$& pregnant').replace(CONTRACTED_IS, '$1 is');
   const { isAffirmed } = getCautionMatcher()(text);
   const cautions = CAUTIONS.filter((caution) => isAffirmed(caution));
   const [youngest] = sortDescending(extractAges(text), ({ years }) => -years);

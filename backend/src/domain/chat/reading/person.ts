@@ -26,9 +26,6 @@ export interface Person {
 
 const ASSUMED_TODDLER_AGE_YEARS = 1;
 const ELDERLY_AGE_YEARS = 70;
-/** On pregnancy forums a message often opens with only "38 weeks". */
-const GESTATION_SHORTHAND =
-  /^(?:currently |at |almost |nearly )?[1-4]\d ?(?:weeks|wks|w)(?= ?[,.+]| (?:and|today|now|here|tomorrow)\b)/i;
 const CAUTION_PHRASES: Record<Caution, string> = {
   pregnancy: 'in pregnancy',
   breastfeeding: 'while breastfeeding',
@@ -52,9 +49,7 @@ function getAgeGroup({
 }
 
 export function readPerson(userTexts: readonly string[]): Person {
-  const text = userTexts
-    .map((userText) => userText.replace(GESTATION_SHORTHAND, '$& pregnant'))
-    .join('.\n');
+  const text = userTexts.join('.\n');
   const stated = extractStatedProfile(text);
   const ageGroup = getAgeGroup(stated);
   const ageYears = ageGroup === 'toddler' ? MIN_AGE_YEARS : (stated.ageYears ?? ADULT_AGE_YEARS);
