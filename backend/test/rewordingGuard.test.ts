@@ -68,3 +68,10 @@ test('rejects a number inserted at any index', () => {
   });
   fc.assert(property, { seed: 1 });
 });
+
+test.each(['Call emergency services for chest pain.', 'Get urgent care today.'])(
+  'rejects the omission of the urgent advice %j',
+  (advice) => {
+    expect(findRewordingViolation(`${DRAFT} ${advice}`, DRAFT)).toBe('protected-sentence-changed');
+  },
+);

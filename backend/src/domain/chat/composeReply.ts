@@ -24,7 +24,6 @@ export interface Answer extends Pick<ChatDraft, 'patternId' | 'blendId' | 'rewor
 }
 
 const MAX_CITATION_COUNT = 6;
-const URGENT_ADVICE = /emergency|urgent/i;
 const OVERFLOW_NOTE =
   'There wasn’t room for the rest of your question, so please ask it on its own.';
 
@@ -105,7 +104,6 @@ export function composeReply(answers: readonly Answer[]): ChatDraft {
   const isRewordable =
     rewordableText !== undefined &&
     text.includes(rewordableText) &&
-    !URGENT_ADVICE.test(rewordableText) &&
     findProtectedSentences(rewordableText).length === 0;
   const paperCitations = paragraphs.flatMap(({ citations = [] }) => citations);
   // A reply has one source label, and a literature reply cites nothing but papers.

@@ -10,6 +10,8 @@ const PROTECTED_TOPIC_PATTERNS = {
     /\b((un)?dilut|neat|pure|straight|direct|skin|appl[yi]|rub|dab|carrier|bath|eyes?\b|ears?\b|on (its|their) own|by (itself|themselves)|as it (is|comes)|(put|plac|use|add)\w* .*\b(on|onto|in|into|to|under) your)/i,
   medicalCare:
     /(?<!Chinese )\bmedic|\b(prescri|drug|tablet|pill|doctor|GP\b|pharmac|midwi|hospital|stop|instead|replac|in place of|cur(e|ing)|treat|heal(s|ed|ing)?\b)/i,
+  urgentCare:
+    /\b(emergenc|urgent|ambulance|paramedic|A&E|at once|immediate|right away|(get|seek|call for) (\w+ )?(help|care|advice))/i,
   safety:
     /\b((un)?safe|(un)?suit|avoid|caution|risk|harm(?!on)|danger|hazard|(photo)?toxic|poison|irrita(nt|te|ti)|allerg|pregnan|breastfe|bab(y|ies)|infant|toddler|child|epilep|seizure|asthma|anticoag|pets?\b|cats?\b|dogs?\b|sun|you (can|may|could) (\w+ )?(use|give|have)|good for (you|them)\b)/i,
   research: /\b(stud(y|ies)|trial|research|evidence|paper|review|journal|scien|prove|clinic)/i,
