@@ -3,9 +3,9 @@ import { memoize } from '@fragrant-path/knowledge/memoize';
 import type { ChatDraft } from '../model/rewordDraft';
 import { answerUnknown } from './answers/general';
 import { composeReply, getAnswerText, type Answer } from './composeReply';
-import { resolveFollowUp, type Turn } from './reading/followUp';
+import { assumeFollowUp, resolveFollowUp, type Turn } from './reading/followUp';
 import { readPerson, type Person } from './reading/person';
-import { readQuestion } from './reading/question';
+import { readQuestion, type Question } from './reading/question';
 import { splitQuestion } from './reading/splitQuestion';
 import { routeQuestion } from './routeQuestion';
 
@@ -39,6 +39,11 @@ function createTurnReader(
   }));
 }
 
+function routeAsFollowUp(question: Question, getPreviousTurn?: () => Turn): Answer | undefined {
+  const followUp = assumeFollowUp(question, getPreviousTurn);
+  return followUp && routeQuestion(followUp);
+}
+
 /** Answers an Open Chat question from the library and the bibliography, by rules alone. */
 export function answerQuestion({ prompt, messages }: AiRequest): ChatDraft {
   const conversation = expandBareAges([...messages, { role: 'user', text: prompt }]);
@@ -50,7 +55,7 @@ export function answerQuestion({ prompt, messages }: AiRequest): ChatDraft {
   let getPreviousTurn = createTurnReader(conversation.slice(0, -1), person);
   for (const part of splitQuestion(userTexts[userTexts.length - 1])) {
     const question = resolveFollowUp(readQuestion(part, person), getPreviousTurn);
-    const answer = routeQuestion(question);
+    const answer = routeQuestion(question) ?? routeAsFollowUp(question, getPreviousTurn);
     if (answer) answers.push(answer);
     else fallbacks.push(answerUnknown(question));
     getPreviousTurn = () => ({ question, answerText: answer ? getAnswerText(answer) : '' });

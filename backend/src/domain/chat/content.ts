@@ -7,12 +7,15 @@ import refusals from '../../../content/chat/answers/refusals.json';
 import smallTalk from '../../../content/chat/answers/small-talk.json';
 import topics from '../../../content/chat/answers/topics.json';
 import articleConcepts from '../../../content/chat/article-concepts.json';
+import bodyAreaConcepts from '../../../content/chat/body-area-concepts.json';
 import constitutionConcepts from '../../../content/chat/constitution-concepts.json';
 import goalConcepts from '../../../content/chat/goal-concepts.json';
 import groupAdvice from '../../../content/chat/group-advice.json';
 import healthTopics from '../../../content/chat/health-topics.json';
 import intents from '../../../content/chat/intents.json';
 import paperTopics from '../../../content/chat/paper-topics.json';
+import patternFamilies from '../../../content/chat/pattern-families.json';
+import searchWords from '../../../content/chat/search-words.json';
 import type { GeneralAnswer, GroupAdvice, HealthTopic, PaperTopic } from './schemas';
 
 export type Intent = keyof typeof intents;
@@ -34,9 +37,14 @@ export const ACTION_CONCEPTS: Concept[] = actionConcepts;
 export const ACUPOINT_CONCEPTS: Concept[] = acupointConcepts;
 export const ACUPRESSURE_ADVICE = acupressureAdvice;
 export const ARTICLE_CONCEPTS: Concept[] = articleConcepts;
+/** Body areas and occasions, by the id of the condition that they most often imply. */
+export const BODY_AREA_CONCEPTS: Concept[] = bodyAreaConcepts;
 export const CONSTITUTION_CONCEPTS: Concept[] = constitutionConcepts;
 /** Wishes such as "better sleep", by the id of the condition that they imply. */
 export const GOAL_CONCEPTS: Concept[] = goalConcepts;
 export const GROUP_ADVICE: GroupAdvice = groupAdvice;
 export const HEALTH_TOPICS = healthTopics as HealthTopic[];
 export const PAPER_TOPICS = paperTopics as PaperTopic[];
+/** Whole-person patterns by glossary id, each with the Chinese names that its members contain. */
+export const PATTERN_FAMILIES: Record<string, string[]> = patternFamilies;
+export const SEARCH_WORDS = searchWords;

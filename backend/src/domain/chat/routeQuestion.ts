@@ -1,7 +1,7 @@
 import { answerAcupointChoice, answerNamedAcupoints } from './answers/acupoints';
-import { answerArticle } from './answers/articles';
+import { answerArticle, answerFromPassages } from './answers/articles';
 import { answerComplaint, answerOilForComplaint } from './answers/complaint';
-import { answerComplaintDetail } from './answers/complaintDetails';
+import { answerComplaintDetail, answerSuggestionReasons } from './answers/complaintDetails';
 import { answerDilution } from './answers/dilution';
 import {
   answerMethod,
@@ -10,20 +10,32 @@ import {
   answerTooManyNames,
   answerTopic,
 } from './answers/general';
-import { answerGroupSafety, answerStatedPerson } from './answers/groupSafety';
+import { answerGroupSafety, answerIllChild, answerStatedPerson } from './answers/groupSafety';
 import { answerEvidence, answerOutsideTopic } from './answers/literature';
-import { answerOilChoice } from './answers/oilChoice';
+import { answerOilChoice, answerScent } from './answers/oilChoice';
 import { answerOilFacts, answerOilProfile } from './answers/oilFacts';
 import { answerComparison, answerPairing, answerSubstitute } from './answers/oilRelations';
 import { answerOilSafety } from './answers/oilSafety';
 import { answerPainSelection } from './answers/painSelection';
-import { answerConstitution, answerDefinition, answerTerms } from './answers/theory';
-import type { Answer } from './composeReply';
+import {
+  answerConstitution,
+  answerDefinition,
+  answerPatternName,
+  answerTerms,
+} from './answers/theory';
+import {
+  answerNearestComplaint,
+  answerSigns,
+  answerUnexplainedSigns,
+} from './answers/unclearComplaint';
+import { answerAcupointByLocation } from './answers/unnamedAcupoint';
+import { getAnswerText, mergeAnswers, type Answer } from './composeReply';
 import type { Question } from './reading/question';
 
 /** In order of precedence. Each returns undefined for a question that is not of its kind. */
 const ANSWERERS: readonly ((question: Question) => Answer | undefined)[] = [
   answerRefusal,
+  answerIllChild,
   answerTooManyNames,
   answerPainSelection,
   answerEvidence,
@@ -31,6 +43,7 @@ const ANSWERERS: readonly ((question: Question) => Answer | undefined)[] = [
   answerNamedAcupoints,
   answerSubstitute,
   answerComplaintDetail,
+  answerSuggestionReasons,
   answerDilution,
   answerTopic,
   answerPairing,
@@ -42,20 +55,37 @@ const ANSWERERS: readonly ((question: Question) => Answer | undefined)[] = [
   answerOilProfile,
   answerConstitution,
   answerAcupointChoice,
+  answerPatternName,
   answerDefinition,
   answerArticle,
   answerOilChoice,
   answerGroupSafety,
+  answerUnexplainedSigns,
   answerComplaint,
   answerSmallTalk,
+  answerAcupointByLocation,
   answerTerms,
+  answerScent,
+  answerNearestComplaint,
+  answerSigns,
   answerStatedPerson,
+  answerFromPassages,
 ];
+
+const MEDICINE_ADVICE = /keep (taking|to your|your reliever)|prescri/i;
+
+/** No vocabulary has every way of proposing to stop a medicine, so naming one is enough. */
+function addMedicineReminder(answer: Answer, { has }: Question): Answer {
+  if (!has('treatment') || MEDICINE_ADVICE.test(getAnswerText(answer))) return answer;
+  return mergeAnswers(answer, {
+    paragraphs: ['Carry on with any prescribed treatment: no oil or point replaces it.'],
+  });
+}
 
 export function routeQuestion(question: Question): Answer | undefined {
   for (const findAnswer of ANSWERERS) {
     const answer = findAnswer(question);
-    if (answer) return answer;
+    if (answer) return addMedicineReminder(answer, question);
   }
   return undefined;
 }

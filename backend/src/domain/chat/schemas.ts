@@ -56,6 +56,10 @@ export const generalAnswerSchema = conceptSchema.extend({
   allowsRemedy: z.boolean().optional(),
   /** True when an oil in the same question also gets its skin limit. */
   showsLimit: z.boolean().optional(),
+  /** True when a list of everyday oils that suit the person follows. */
+  listsOils: z.boolean().optional(),
+  /** True when the answer leads the description of a point named in the same question. */
+  isAboutPoints: z.boolean().optional(),
 });
 export type GeneralAnswer = z.infer<typeof generalAnswerSchema>;
 
@@ -69,7 +73,7 @@ export const healthTopicSchema = conceptSchema.extend({
 export type HealthTopic = z.infer<typeof healthTopicSchema>;
 
 export const groupAdviceSchema = z.record(
-  z.enum([...CAUTIONS, 'infant', 'unwell-infant', 'child', 'elderly']),
+  z.enum([...CAUTIONS, 'infant', 'unwell-infant', 'child', 'unwell-child', 'elderly']),
   textSchema,
 );
 export type GroupAdvice = z.infer<typeof groupAdviceSchema>;

@@ -1,10 +1,15 @@
 import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
+import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
 import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
 import { markOptional, type ParagraphInput } from '../composeReply';
-import { hasCaution } from '../reading/person';
+import { canShowRecipe, hasCaution } from '../reading/person';
 import { type Question } from '../reading/question';
-import { formatMeridian, joinSentences, uncapitalize } from '../wording';
+import { formatMeridian, formatOils, joinSentences, uncapitalize } from '../wording';
+import { listSuitableOils, sortByFrequency } from './remedy';
+import { describeSkinLimit } from './skinLimit';
+
+const MAX_OIL_COUNT = 3;
 
 export function describePressureCautions({ person }: Question): string {
   return joinSentences(
@@ -74,5 +79,19 @@ export function describeBriefly(acupoint: Acupoint, detail?: string | false): Pa
       detail,
       ...acupoint.cautions,
     ),
+  );
+}
+
+/** Names the oils of the recipes that use `acupoint`, unless the question has its own. */
+export function describeOilsForPoint(acupoint: Acupoint, question: Question): string {
+  const { person } = question;
+  const patternIds = question.oils.length === 0 && canShowRecipe(person) ? acupoint.patternIds : [];
+  const oils = sortByFrequency(
+    patternIds.flatMap((id) => listSuitableOils(patterns.getById(id), person)),
+  ).slice(0, MAX_OIL_COUNT);
+  return joinSentences(
+    oils.length > 0 &&
+      `This guide’s recipes most often pair ${acupoint.code} with ${formatOils(oils, 'or')}. ${describeSkinLimit(oils, question)}`,
+    'Points are pressed with dry fingers, since oil makes them slide, so massage a diluted blend in separately.',
   );
 }

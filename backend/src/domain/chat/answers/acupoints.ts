@@ -7,9 +7,11 @@ import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { CHANNELS } from '@fragrant-path/knowledge/taxonomy';
 import { citeRecords, citeRefs } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
-import { ACUPRESSURE_ADVICE } from '../content';
+import { ACUPRESSURE_ADVICE, TOPIC_ANSWERS } from '../content';
 import { askForAge, describeCircumstances, hasCaution } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
+import { rankTexts } from '../retrieval/search';
 import {
   formatAcupoints,
   formatMeridian,
@@ -20,6 +22,7 @@ import {
 import {
   describeBriefly,
   describeInFull,
+  describeOilsForPoint,
   describePressureCautions,
   describeUses,
   explainCun,
@@ -59,10 +62,22 @@ function suggestForComplaint(
   const dongPoints = question.has('dong-school')
     ? listDongPoints(condition).filter((point) => isSuitable(point, profile))
     : [];
+  const usualPoints = listSharedAcupoints(complaint.patterns, profile);
+  // A point whose main use is the very symptom named, such as a blocked nose, comes first.
+  const [askedUse] = rankTexts(
+    usualPoints.map(({ uses }) => uses[0]),
+    listKeywords(question.text),
+  );
+  const askedPoints = usualPoints
+    .filter(
+      ({ uses }) =>
+        uses[0] === askedUse && !uses[0].toLowerCase().includes(condition.name.toLowerCase()),
+    )
+    .slice(0, 1);
   const points = (
     dongPoints.length > 0
       ? dongPoints
-      : [...new Set([...bestPoints, ...listSharedAcupoints(complaint.patterns, profile)])]
+      : [...new Set([...askedPoints, ...bestPoints, ...usualPoints])]
   )
     .filter((point) => !excluded.includes(point))
     .slice(0, MAX_ACUPOINT_COUNT);
@@ -128,14 +143,14 @@ export function answerNamedAcupoints(question: Question): Answer | undefined {
     {
       paragraphs: [
         verdict,
+        unsuitable.length === 0 &&
+          TOPIC_ANSWERS.find((topic) => topic.isAboutPoints && has(topic))?.paragraphs[0],
         has('comparison') &&
           !question.isAboutSuggestions &&
           (named.length === 1
             ? `Books abbreviate and spell points differently, and I read that as one and the same point, ${formatAcupoints(named)}.`
             : `${formatAcupoints(named)} are listed as different points.`),
-        has('oil-word') &&
-          suitable.length > 0 &&
-          'Points are pressed with dry fingers, since oil makes them slide. Massage a diluted blend in separately, chosen for the complaint.',
+        has('oil-word') && suitable.length > 0 && describeOilsForPoint(suitable[0], question),
         ...unsuitable.map(({ code, location }) =>
           markOptional(`So that you can avoid it, ${code} is ${uncapitalize(location)}`),
         ),
@@ -210,6 +225,8 @@ function describeAcupressure(question: Question): Answer | undefined {
   return {
     paragraphs: [
       describePressureCautions(question),
+      person.getHealthTopics().length > 0 &&
+        'With the medicine or health problem you mention, ask your doctor first, and never press on or near an implanted device.',
       ...(asksSafety ? safety : [...technique, ...safety.slice(1).map(markOptional)]),
       askForAge(person),
     ],
@@ -227,7 +244,12 @@ export function answerAcupointChoice(question: Question): Answer | undefined {
         `I have no point ${unknownCode.toUpperCase()}. Either the code is mistyped, or it is not among the points that this guide covers, and I won’t guess a location.`,
       ],
     };
-  if (!has('acupoints') && !has('pressing')) return undefined;
+  const isPregnancyMassage =
+    has('massage') &&
+    !has('oil-word') &&
+    hasCaution(question.person, 'pregnancy') &&
+    !question.getComplaint();
+  if (!has('acupoints') && !has('pressing') && !isPregnancyMassage) return undefined;
   if (has('oil-word') && question.getComplaint()) return undefined;
   if (getAcupressureProfile(question).ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;
   return (

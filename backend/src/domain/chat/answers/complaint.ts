@@ -1,3 +1,4 @@
+import { sortDescending } from '@fragrant-path/knowledge/arrays';
 import { capitalize } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
@@ -18,6 +19,8 @@ import {
   type Person,
 } from '../reading/person';
 import { getPatient, isYesNoQuestion, type Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
+import { rankTexts } from '../retrieval/search';
 import {
   formatAcupoints,
   formatOils,
@@ -51,7 +54,7 @@ const MAX_OTHER_PATTERN_COUNT = 2;
 const MAX_USUAL_OIL_COUNT = 3;
 const MAX_ACUPOINT_COUNT = 4;
 
-function describeScreening(person: Person): string {
+export function describeScreening(person: Person): string {
   const circumstances = describeCircumstances(person);
   const maxPct = getMaxDilutionPct(person.profile);
   return joinSentences(
@@ -179,7 +182,24 @@ export function describeComplaint(
 
 export function answerComplaint(question: Question): Answer | undefined {
   const complaint = question.getComplaint();
-  return complaint && describeComplaint(complaint, question);
+  if (!complaint) return undefined;
+  if (!question.has('cause') || complaint.signIds.length > 0)
+    return describeComplaint(complaint, question);
+  // "Why would the Kidney cause backache?" asks about the pattern that has that word in its name.
+  const { condition, patterns } = complaint;
+  const complaintKeywords = listKeywords([condition.name, ...condition.aliases].join(' '));
+  const [askedName] = rankTexts(
+    patterns.map(({ name }) => name),
+    listKeywords(question.text).filter((keyword) => !complaintKeywords.includes(keyword)),
+  );
+  const [pattern, ...others] = sortDescending(patterns, ({ name }) => Number(name === askedName));
+  return describeComplaint(
+    { ...complaint, patterns: [pattern, ...others] },
+    question,
+    askedName
+      ? `TCM calls that pattern ${formatPattern(pattern)}. ${pattern.explanation}`
+      : `${condition.summary} A common pattern is ${formatPattern(pattern)}.`,
+  );
 }
 
 /** Answers "is lavender good for headaches?". */
@@ -237,6 +257,11 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
           person.ageGroup !== 'toddler' &&
           `Yes, with care: ${formatOils(usable)} can be used ${describeCircumstances(person)}, well diluted.`),
       `${oil.name} is traditionally used for ${name}, when the pattern is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}). ${reason}`,
+      markOptional(
+        has('closed-question') &&
+          !asksPermission &&
+          'That is traditional use, not proof that it works.',
+      ),
       joinSentences(
         oilPhrase && `The full recipe uses ${oilPhrase}.`,
         describeSkinLimit([oil], { ...question, person }),

@@ -1,9 +1,10 @@
 import { formatCount, formatList } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
+import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
 import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { citeRecords } from '../citations';
-import { markOptional, type Answer } from '../composeReply';
-import { askForAge, canShowRecipe } from '../reading/person';
+import { markOptional, mergeAnswers, type Answer } from '../composeReply';
+import { askForAge, canShowRecipe, canSuggestOil } from '../reading/person';
 import { type Question } from '../reading/question';
 import { formatOil, joinSentences, uncapitalize } from '../wording';
 import { addAssumedCautions, buildRemedy } from './remedy';
@@ -16,6 +17,17 @@ function describeWhenToSeeDoctor(condition: Condition): Answer {
   };
 }
 
+function describePersistence(condition: Condition): Answer {
+  return mergeAnswers(
+    {
+      paragraphs: [
+        `If ${uncapitalize(condition.name)} is lasting or not improving, see a doctor before you try more oils or points.`,
+      ],
+    },
+    describeWhenToSeeDoctor(condition),
+  );
+}
+
 /** Answers "when should I see a doctor?", "how do I use them?", "how often?" and "how many drops?". */
 export function answerComplaintDetail(question: Question): Answer | undefined {
   const { has, oils, quantities, isAboutSuggestions } = question;
@@ -25,13 +37,16 @@ export function answerComplaintDetail(question: Question): Answer | undefined {
     !quantities.dilutionPct &&
     !quantities.dropCount &&
     !quantities.carrierMl;
-  const complaint = has('doctor') || asksForDirections ? question.getComplaint() : undefined;
+  const reportsPersistence = has('persistence') && isAboutSuggestions && !has('substitute');
+  const complaint =
+    has('doctor') || reportsPersistence || asksForDirections ? question.getComplaint() : undefined;
   if (!complaint) return undefined;
   const {
     condition,
     patterns: [pattern],
   } = complaint;
   if (has('doctor')) return describeWhenToSeeDoctor(condition);
+  if (reportsPersistence) return describePersistence(condition);
   const person = addAssumedCautions(question.person, condition);
   if (!canShowRecipe(person)) return undefined;
 
@@ -62,5 +77,23 @@ export function answerComplaintDetail(question: Question): Answer | undefined {
     ],
     citations: citeRecords('condition', [condition]),
     patternId: pattern.id,
+  };
+}
+
+/** Answers "why those?" with the reason that the recipes give for each suggested oil. */
+export function answerSuggestionReasons(question: Question): Answer | undefined {
+  const { has, oils, isAboutSuggestions } = question;
+  const complaint = has('cause') && isAboutSuggestions ? question.getComplaint() : undefined;
+  const ingredients = complaint?.patterns.flatMap(({ protocol }) => getIngredients(protocol)) ?? [];
+  const reasons = oils
+    .filter((oil) => canSuggestOil(oil, question.person))
+    .flatMap((oil) => ingredients.find((ingredient) => ingredient.oil === oil) ?? []);
+  if (reasons.length === 0) return undefined;
+  return {
+    paragraphs: [
+      ...reasons.map(({ oil, reason }) => `${oil.name}: ${uncapitalize(reason)}`),
+      'These reasons come from tradition. Ask me for the evidence if you would like it.',
+    ],
+    citations: citeRecords('oil', oils),
   };
 }

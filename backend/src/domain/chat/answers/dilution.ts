@@ -149,7 +149,8 @@ function asksForAmount({
   return (
     has('amount') ||
     amountCount > 1 ||
-    (dilutionPct !== undefined && (has('oil-word') || has('safety')))
+    (dilutionPct !== undefined &&
+      (has('oil-word') || has('safety') || has('closed-question') || has('permission')))
   );
 }
 

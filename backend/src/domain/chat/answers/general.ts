@@ -5,7 +5,7 @@ import { citeRecords, citeRefs } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { GROUP_ADVICE, METHOD_ANSWERS, REFUSALS, SMALL_TALK, TOPIC_ANSWERS } from '../content';
 import { isBackgroundCondition } from '../reading/complaint';
-import { askForAge, canSuggestOil, describeCircumstances } from '../reading/person';
+import { askForAge, canShowRecipe, canSuggestOil, describeCircumstances } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
 import type { GeneralAnswer } from '../schemas';
 import { joinSentences, uncapitalize } from '../wording';
@@ -154,7 +154,11 @@ export function answerTopic(question: Question): Answer | undefined {
   return (
     topic &&
     (findRestrictionAnswer(topic, question) ??
-      mergeAnswers(toAnswer(topic), personalize([topic], question)))
+      mergeAnswers(
+        toAnswer(topic),
+        personalize([topic], question),
+        topic.listsOils && canShowRecipe(question.person) && listOilsFor(question.person),
+      ))
   );
 }
 
@@ -165,6 +169,13 @@ export function answerSmallTalk({ has }: Question): Answer | undefined {
 
 /** The reply to a question that no rule answers. */
 export function answerUnknown({ has, person, text }: Question): Answer {
+  if (has('needs-examination') && (has('body-part') || readSymptoms(text).length > 0)) {
+    return {
+      paragraphs: [
+        'That needs a doctor to look at it, so I have no oil or point to suggest. Go today if it is sudden, severe or getting worse.',
+      ],
+    };
+  }
   if (
     !has('oil-word') &&
     (has('body-part') || readSymptoms(text).filter(({ isPresent }) => isPresent).length > 1)

@@ -3,7 +3,7 @@ import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { isSuitable } from '@fragrant-path/knowledge/recipes/screening';
 import { citeRecords, citeRefs } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
-import { GROUP_ADVICE } from '../content';
+import { GROUP_ADVICE, type Intent } from '../content';
 import { isBackgroundCondition } from '../reading/complaint';
 import {
   askForAge,
@@ -14,10 +14,18 @@ import {
   isElderly,
   type Person,
 } from '../reading/person';
-import type { Question } from '../reading/question';
+import { getPatient, type Question } from '../reading/question';
 import { formatOils, joinSentences } from '../wording';
 import { listEverydayOils } from './alternatives';
+import { warnOfOils } from './oilSafety';
 
+const RELEVANT_INTENTS: readonly Intent[] = [
+  'oil-word',
+  'oil-list',
+  'permission',
+  'safety',
+  'treatment',
+];
 const MAX_SUGGESTED_OIL_COUNT = 8;
 /** Widely sold oils outside the free set, which a list of oils to avoid must not omit. */
 const HOUSEHOLD_OIL_IDS = [
@@ -105,11 +113,24 @@ export function answerGroupSafety({ has, person, getComplaint }: Question): Answ
 
 /** Answers a message that says who the oils are for, and names no complaint that the library has. */
 export function answerStatedPerson({ person, has }: Question): Answer | undefined {
+  if (person.ageGroup === 'infant' && has('child')) return describeSafetyFor(person);
   if (has('unlisted-oil') && person.ageGroup !== 'infant') return undefined;
-  const isRelevant =
-    has('oil-word') || has('oil-list') || (has('self-description') && !has('request'));
+  const isRelevant = RELEVANT_INTENTS.some(has) || (has('self-description') && !has('request'));
   return (has('background') || (person.getHealthTopics().length > 0 && !has('stated-purpose'))) &&
     isRelevant
     ? describeSafetyFor(person)
     : undefined;
+}
+
+/** A feverish, wheezing or vomiting child gets advice on medical care, and no recipe. */
+export function answerIllChild(question: Question): Answer | undefined {
+  const { has, oils, person } = question;
+  const isChildPatient = person.ageGroup !== 'adult' && getPatient(question).ageYears !== undefined;
+  if (!isChildPatient || !has('acute-illness')) return undefined;
+  if (person.ageGroup === 'infant')
+    return { paragraphs: [GROUP_ADVICE.infant, GROUP_ADVICE['unwell-infant']] };
+  return {
+    paragraphs: [GROUP_ADVICE['unwell-child'], warnOfOils(oils, person)],
+    citations: citeRecords('oil', oils),
+  };
 }

@@ -29,6 +29,8 @@ const KIND_LABELS: Record<Paper['kind'], string> = {
   laboratory: 'laboratory research',
 };
 
+const NO_DONG_STUDY = 'None of the papers I can cite tests Dong’s (Tung’s) points as such.';
+
 /** The first two papers are always kept, and selectPapers puts both sides of the evidence there. */
 function describePaper(
   { finding, kind, year, title, ref, isSecondHand }: Paper,
@@ -88,7 +90,11 @@ function describeLiterature(question: Question): Answer | undefined {
   const { has, isAboutSuggestions } = question;
   const topics = PAPER_TOPICS.filter(has);
   const isOutside = topics.some(({ kind }) => kind === 'outside');
-  const condition = isOutside ? undefined : question.getComplaint()?.condition;
+  const complaint = isOutside ? undefined : question.getComplaint();
+  // The symptom reader takes "after surgery" for the aftermath of an illness.
+  const isMisread =
+    complaint?.condition.id === 'post-viral-recovery' && topics.some(({ id }) => id === 'surgery');
+  const condition = isMisread ? undefined : complaint?.condition;
   const isAboutHarm = has('safety');
   const therapies = topics.filter(({ kind }) => kind === 'therapy');
   // With a complaint, words such as "pain" or "pregnant" only describe it.
@@ -150,7 +156,7 @@ function describeLiterature(question: Question): Answer | undefined {
     warnOfStudiedRecords(papers, question),
     subjects.find((topic) => topic.advice)?.advice,
   );
-  const findings = [lead, ...papers.map(describePaper)];
+  const findings = [has('dong-school') && NO_DONG_STUDY, lead, ...papers.map(describePaper)];
   const isAdviceFirst =
     question.person.ageGroup === 'infant' || warnOfOils(question.oils, question.person) !== '';
   return {

@@ -4,7 +4,6 @@ import { getWarmth } from '@fragrant-path/knowledge/library/nature';
 import { actions, blends, molecules, singleOils } from '@fragrant-path/knowledge/library/oils';
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { memoize } from '@fragrant-path/knowledge/memoize';
-import { findMentions } from '@fragrant-path/knowledge/mentions/findMentions';
 import type { Molecule } from '@fragrant-path/knowledge/schemas/molecule';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { Concept } from '@fragrant-path/knowledge/schemas/redFlag';
@@ -15,6 +14,8 @@ import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { ACTION_CONCEPTS, GROUP_ADVICE } from '../content';
 import { askForAge, canShowRecipe, canSuggestOil, describeCircumstances } from '../reading/person';
 import type { Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
+import { rankTexts } from '../retrieval/search';
 import {
   formatMeridian,
   formatOil,
@@ -23,6 +24,7 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
+import { namesUnsuitableRecord } from './articles';
 import { formatShare } from './oilFacts';
 import { warnOfOils } from './oilSafety';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
@@ -37,6 +39,7 @@ interface Criterion {
 
 const MAX_OIL_COUNT = 5;
 const MAX_DESCRIBED_OIL_COUNT = 2;
+const MAX_SCENT_COUNT = 3;
 const FAMILIAR_OIL_FACTOR = 3.5;
 
 /** Keyed by the last word of the name, so that "cineole" finds 1,8-cineole. */
@@ -103,13 +106,6 @@ function rankOils<Item extends Oil>(
   );
 }
 
-function namesUnsuitableOil(text: string, { person }: Question): boolean {
-  return findMentions(text).some(({ id }) => {
-    const oil = singleOils.findById(id);
-    return oil !== undefined && !canSuggestOil(oil, person);
-  });
-}
-
 function suggestOils(criteria: Criterion[], question: Question): Answer {
   const { person } = question;
   if (person.ageGroup === 'infant') return { paragraphs: [GROUP_ADVICE.infant] };
@@ -138,7 +134,7 @@ function suggestOils(criteria: Criterion[], question: Question): Answer {
         `For an ${description}, try ${formatOils(oils, 'or')}.`,
         circumstances && `I have kept to what can be used ${circumstances}.`,
       ),
-      ...background.filter((text) => !namesUnsuitableOil(text, question)).map(markOptional),
+      ...background.filter((text) => !namesUnsuitableRecord(text, person)).map(markOptional),
       joinSentences(
         describeSkinLimit(oils, question),
         blend && `${blend.name} is a ready-made blend for this, and its recipe is below.`,
@@ -150,11 +146,33 @@ function suggestOils(criteria: Criterion[], question: Question): Answer {
   };
 }
 
+/** Answers "something that smells of the forest" from the oils' scent descriptions. */
+export function answerScent(question: Question): Answer | undefined {
+  const { has, text, person } = question;
+  if (!has('scent-wish') || !canShowRecipe(person)) return undefined;
+  const candidates = singleOils.getAll().filter((oil) => canSuggestOil(oil, person));
+  const oils = rankTexts(
+    candidates.map(({ aroma }) => aroma),
+    listKeywords(text).filter((keyword) => keyword !== 'smell'),
+  )
+    .slice(0, MAX_SCENT_COUNT)
+    .flatMap((aroma) => candidates.find((oil) => oil.aroma === aroma) ?? []);
+  if (oils.length === 0) return undefined;
+  return {
+    paragraphs: [
+      `Try ${formatOils(oils, 'or')}.`,
+      joinSentences(...oils.map(({ name, aroma }) => `${name}: ${uncapitalize(aroma)}.`)),
+      describeSkinLimit(oils, question),
+    ],
+    citations: citeRecords('oil', oils),
+  };
+}
+
 function listPhototoxicOils(): Answer {
   const oils = singleOils.getAll().filter(({ phototoxic }) => phototoxic);
   return {
     paragraphs: [
-      `The phototoxic oils in this guide are ${formatOils(oils)}.`,
+      `The phototoxic oils in this guide are ${formatOils(oils)}. Other oils, such as sweet orange, mandarin and distilled lemon or lime, are not listed as phototoxic.`,
       joinSentences(...safetyTopics.getById('sun').items),
     ],
     citations: [...citeRefs('term:phototoxic'), ...citeRecords('oil', oils)],
@@ -206,6 +224,8 @@ export function answerOilChoice(question: Question): Answer | undefined {
   const molecule = findMolecule(question.text);
   if (molecule) return describeMolecule(molecule, question);
 
+  const asksForExplanation = has('cause') || has('closed-question');
+  if (asksForExplanation && !has('oil-word') && !has('benefit')) return undefined;
   const [action, otherAction] = ACTION_CONCEPTS.filter(has);
   const criteria = readCriteria(question, action);
   if (criteria.length === 0) return undefined;

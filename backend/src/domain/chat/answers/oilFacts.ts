@@ -9,6 +9,8 @@ import { markOptional, mergeAnswers, type Answer, type ParagraphInput } from '..
 import type { Intent } from '../content';
 import { canShowRecipe, canSuggestOil, findPrecautions } from '../reading/person';
 import type { Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
+import { rankTexts } from '../retrieval/search';
 import {
   formatMeridian,
   formatNumber,
@@ -167,20 +169,47 @@ function describeActions({ effects }: Oil): string {
   return `In TCM terms it ${formatList(names)}.`;
 }
 
-const describeProfile: DescribeFact = (oil, question) => [
-  `${oil.name} (${oil.kind === 'single' ? `${oil.latinName}; ` : ''}${oil.chineseName}, ${oil.pinyin}). ${oil.summary}`,
-  oil.kind === 'blend' ? describeComponents(oil, question)[0] : '',
-  oil.hazardous
-    ? ''
-    : joinSentences(
-        describeNature(oil),
-        describeActions(oil),
-        ...oil.effects.map(({ meaning }) => meaning),
-      ),
-  canSuggestOil(oil, question.person)
-    ? joinSentences(describeSkinLimit([oil], question), describeRestrictions(oil))
-    : '',
-];
+/** Returns the entry of the oil's record that best matches the question's words. */
+function findRelevantEntry(oil: Oil, question: Question): string | undefined {
+  const entries = [
+    oil.summary,
+    describeNature(oil),
+    ...oil.precautions,
+    ...(oil.hazardous ? [] : oil.effects.map(({ meaning }) => meaning)),
+    describeComponents(oil, question)[0],
+    `${oil.aroma}.`,
+  ];
+  return rankTexts(entries, listKeywords(question.text))[0];
+}
+
+function introduceOil(oil: Oil, question: Question): string {
+  const { has } = question;
+  const introduction = `${oil.name} (${oil.kind === 'single' ? `${oil.latinName}; ` : ''}${oil.chineseName}, ${oil.pinyin}). ${oil.summary}`;
+  const entry = findRelevantEntry(oil, question);
+  if (entry === oil.summary) return introduction;
+  if (entry)
+    return `${entry.toLowerCase().includes(oil.name.toLowerCase()) ? entry : `${oil.name}: ${uncapitalize(entry)}`}\n\n${introduction}`;
+  return has('closed-question') && !has('profile-request') && listKeywords(question.text).length > 0
+    ? `I have no direct answer to that, and won’t guess. This is what I do have on ${formatOil(oil)}.\n\n${introduction}`
+    : introduction;
+}
+
+const describeProfile: DescribeFact = (oil, question) => {
+  const introduction = introduceOil(oil, question);
+  const properties = oil.hazardous
+    ? []
+    : [describeNature(oil), describeActions(oil), ...oil.effects.map(({ meaning }) => meaning)];
+  return [
+    introduction,
+    oil.kind === 'blend' ? describeComponents(oil, question)[0] : '',
+    joinSentences(
+      ...properties.filter((text) => !introduction.toLowerCase().includes(text.toLowerCase())),
+    ),
+    canSuggestOil(oil, question.person)
+      ? joinSentences(describeSkinLimit([oil], question), describeRestrictions(oil))
+      : '',
+  ];
+};
 
 export function answerOilProfile(question: Question): Answer | undefined {
   const { oils, has } = question;

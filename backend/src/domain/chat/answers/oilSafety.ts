@@ -22,6 +22,8 @@ import {
   type Person,
 } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
+import { rankTexts } from '../retrieval/search';
 import { formatOils, getCopula, joinSentences, uncapitalize } from '../wording';
 import { listEverydayOils, listSubstitutes, MAX_ALTERNATIVE_COUNT } from './alternatives';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
@@ -92,6 +94,11 @@ function describeRelevantPrecautions(oil: Oil, person: Person, isLabelled: boole
     ...findPrecautions(oil, keywords),
   ]).slice(0, 3);
   return joinSentences(isLabelled && precautions.length > 0 && `${oil.name}:`, ...precautions);
+}
+
+/** Returns the precaution that shares the question's words, for a circumstance that no rule knows. */
+function findAskedPrecaution({ precautions }: Oil, { text }: Question): string | undefined {
+  return rankTexts(precautions, listKeywords(text))[0];
 }
 
 function describeAlternatives(oil: Oil, person: Person): string | false {
@@ -182,6 +189,10 @@ export function assessOils(question: Question, offersAlternatives = true): Answe
     oils.length === 1 &&
     suitable.length === 1;
   const usable = suitable.filter((oil) => canSuggestOil(oil, person));
+  const askedPrecaution = isGeneral && findAskedPrecaution(oils[0], question);
+  const otherPrecautions = isGeneral
+    ? oils[0].precautions.filter((text) => text !== askedPrecaution)
+    : [];
   const advisedCautions = person.profile.cautions.filter(
     (caution) =>
       suitable.length > 0 || ['pets', 'anticoagulants', 'epilepsy', 'asthma'].includes(caution),
@@ -189,6 +200,7 @@ export function assessOils(question: Question, offersAlternatives = true): Answe
   return {
     paragraphs: [
       describeVerdict(question, suitable),
+      askedPrecaution,
       ...[...unsuitable, ...suitable]
         .slice(0, MAX_DETAILED_OIL_COUNT)
         .map((oil) => markOptional(describePrecautions(oil))),
@@ -202,11 +214,8 @@ export function assessOils(question: Question, offersAlternatives = true): Answe
         offersAlternatives &&
         !has('for-animal') &&
         describeAlternatives(oils[0], person),
-      ...(isGeneral
-        ? [oils[0].precautions.slice(0, 3), oils[0].precautions.slice(3)].map((group) =>
-            markOptional(joinSentences(...group)),
-          )
-        : []),
+      markOptional(joinSentences(...otherPrecautions.slice(0, 3))),
+      markOptional(joinSentences(...otherPrecautions.slice(3))),
       ...[
         ...healthTopics.map(({ advice }) => advice),
         ...advisedCautions.map((caution) => GROUP_ADVICE[caution]),

@@ -1,13 +1,19 @@
 import { formatList } from '@fragrant-path/knowledge/formatting';
+import { terms as glossary } from '@fragrant-path/knowledge/library/articles';
+import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
+import { memoize } from '@fragrant-path/knowledge/memoize';
+import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { Term } from '@fragrant-path/knowledge/schemas/article';
 import { citeRecords } from '../citations';
-import { markOptional, type Answer } from '../composeReply';
+import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { CONSTITUTION_CONCEPTS } from '../content';
 import { canShowRecipe } from '../reading/person';
 import type { Question } from '../reading/question';
+import { listKeywords } from '../retrieval/keywords';
 import { formatOils, joinSentences, uncapitalize } from '../wording';
-import { listSuitableOils } from './remedy';
+import { findPassages, namesUnsuitableRecord, quotePassages } from './articles';
+import { formatKeySigns, listSuitableOils } from './remedy';
 
 const MAX_TERM_COUNT = 3;
 /** These frame a question, as in "what is qi in TCM?", and are seldom its subject. */
@@ -28,6 +34,49 @@ function defineTerms(terms: readonly Term[]): Answer | undefined {
   );
 }
 
+/** Defines `terms`, with any passage that has words of the question which the definitions lack. */
+function explainTerms(terms: readonly Term[], question: Question): Answer | undefined {
+  if (terms.length === 0) return undefined;
+  const passages = findPassages(question)
+    .slice(0, 1)
+    .filter(({ matchedKeywords }) => {
+      const defined = listKeywords(joinSentences(...terms.map(({ definition }) => definition)));
+      return matchedKeywords.some((keyword) => !defined.includes(keyword));
+    });
+  // "Is the Spleen an organ?" is answered by what the term means.
+  return question.has('closed-question') && !question.has('cause')
+    ? mergeAnswers(defineTerms(terms), quotePassages(passages))
+    : mergeAnswers(quotePassages(passages), defineTerms(terms));
+}
+
+const getPatternMatcher = memoize(() =>
+  createNameMatcher(
+    patterns.getAll().map(({ id, name }) => ({ type: 'condition' as const, id, name })),
+  ),
+);
+
+/** Explains a pattern that the conditions name and the glossary lacks. */
+export function answerPatternName(question: Question): Answer | undefined {
+  const { has, text, person } = question;
+  if (!has('definition') || has('comparison') || has('oil-word') || has('benefit'))
+    return undefined;
+  const [mention] = getPatternMatcher()(text);
+  if (!mention) return undefined;
+  const pattern = patterns.getById(mention.id);
+  const isInGlossary = question
+    .getTerms()
+    .flatMap(({ name, aliases }) => [name, ...aliases])
+    .some((name) => name.toLowerCase() === pattern.name.toLowerCase());
+  if (isInGlossary || namesUnsuitableRecord(pattern.explanation, person)) return undefined;
+  return {
+    paragraphs: [
+      `${pattern.name} is a TCM pattern, which this guide lists under ${uncapitalize(pattern.condition.name)}. ${pattern.explanation}`,
+      `Its key signs there are: ${formatKeySigns(pattern, pattern.condition)}. A pattern is a traditional picture, not a medical diagnosis.`,
+    ],
+    citations: citeRecords('condition', [pattern.condition]),
+  };
+}
+
 export function answerDefinition(question: Question): Answer | undefined {
   const { has } = question;
   if (has('oil-list') || has('benefit') || has('safety')) return undefined;
@@ -38,7 +87,7 @@ export function answerDefinition(question: Question): Answer | undefined {
     (listSpecificTerms(question).length > 1 || !question.getComplaint());
   if (!has('definition') && !has('comparison') && !isImplied) return undefined;
   const terms = listSpecificTerms(question);
-  if (terms.length > 0) return defineTerms(terms);
+  if (terms.length > 0) return explainTerms(terms, question);
   return has('framing-definition') ? defineTerms(question.getTerms().slice(0, 1)) : undefined;
 }
 
@@ -46,8 +95,11 @@ export function answerDefinition(question: Question): Answer | undefined {
 export function answerTerms(question: Question): Answer | undefined {
   if (question.has('acupoints') && question.has('stated-purpose')) return undefined;
   return (
-    defineTerms(listSpecificTerms(question)) ??
-    defineTerms(question.getTerms().filter(({ id }) => id === 'channel' || id === 'pattern'))
+    explainTerms(listSpecificTerms(question), question) ??
+    explainTerms(
+      question.getTerms().filter(({ id }) => id === 'channel' || id === 'pattern'),
+      question,
+    )
   );
 }
 
@@ -56,10 +108,12 @@ export function answerConstitution({ has, person }: Question): Answer | undefine
     has('body-type') || has('food') || has('habits') ? CONSTITUTION_CONCEPTS.find(has) : undefined;
   if (!concept) {
     if (!has('body-type')) return undefined;
+    const { definition } = glossary.getById('constitution');
     const names = constitutions.getAll().map(({ name }) => uncapitalize(name));
     return {
       paragraphs: [
-        `TCM describes nine body types, or constitutions: ${formatList(names)}. They are long-term tendencies, not illnesses, and many people are a mixture.`,
+        !has('enumeration') && definition,
+        `TCM describes nine body types, or constitutions: ${formatList(names)}. They are tendencies, not illnesses.`,
         'The Body Type Assessment in this app scores you on all nine. You can also ask me about any of them.',
       ],
       citations: citeRecords('term', [{ id: 'constitution' }]),

@@ -14,6 +14,7 @@ import {
   REFUSALS,
   type Intent,
 } from '../content';
+import { listKeywords } from '../retrieval/keywords';
 import { readComplaint } from './complaint';
 import { getPatient, listMentionedIds, type Question } from './question';
 
@@ -36,6 +37,7 @@ const DEPENDENT_INTENTS: readonly Intent[] = [
   'pairing',
   'safety',
   'doctor',
+  'persistence',
   'more',
   'classics',
   'components',
@@ -149,6 +151,17 @@ function describesPerson({ text, has }: Question): boolean {
   return ageYears !== undefined || cautions.length > 0 || has('medicine');
 }
 
+/** Rereads a short message that has no answer of its own as being about the previous subject. */
+export function assumeFollowUp(
+  question: Question,
+  getPreviousTurn?: () => Turn,
+): Question | undefined {
+  const { has, text } = question;
+  const isFragment = has('pronoun') || has('anaphor') || listKeywords(text).length === 0;
+  if (!getPreviousTurn || !isFragment || text.length > MAX_FOLLOW_UP_LENGTH) return undefined;
+  return inheritSubject(question, getPreviousTurn());
+}
+
 /** Fills in what `question` leaves unsaid from the previous turn, which is read only if needed. */
 export function resolveFollowUp(question: Question, getPreviousTurn?: () => Turn): Question {
   const { has, text } = question;
@@ -184,7 +197,8 @@ export function resolveFollowUp(question: Question, getPreviousTurn?: () => Turn
       : question;
   }
 
-  const asksForSuggestions = has('acupoints') || has('oil-list') || has('food');
+  const asksForSuggestions =
+    has('acupoints') || has('food') || (has('oil-list') && !has('substitute'));
   if (
     asksForSuggestions &&
     (has('same-purpose') || !has('anaphor')) &&

@@ -46,6 +46,8 @@ const UNIT_AHEAD =
 const HALF_UNIT = new RegExp(String.raw`\bhalf (?:of )?(?:an? )?${UNIT_AHEAD}`, 'g');
 const QUARTER_UNIT = new RegExp(String.raw`\bquarter (?:of )?(?:an? )?${UNIT_AHEAD}`, 'g');
 const SINGLE_UNIT = new RegExp(String.raw`\b(?:an?|per|each|every) ${UNIT_AHEAD}`, 'g');
+/** The follow-up "and in 50?" leaves out the unit. */
+const BARE_VOLUME = /^(?:and |what about |how about )?in (\d+)\??$/;
 
 function normalizeNumbers(text: string): string {
   return replaceNumberWords(normalizeText(text.replace(/(\d)([¼½¾⅓])/g, '$1 $2')))
@@ -56,6 +58,7 @@ function normalizeNumbers(text: string): string {
     .replace(/\b(?:(\d) )?([1-3])[/⁄]([2-8])(?!\d)/g, (_, whole = '0', numerator, denominator) =>
       (Number(whole) + numerator / denominator).toFixed(4),
     )
+    .replace(BARE_VOLUME, '$1 ml')
     .replace(HALF_UNIT, '0.5 ')
     .replace(QUARTER_UNIT, '0.25 ')
     .replace(SINGLE_UNIT, '1 ');

@@ -45,6 +45,8 @@ const CONCERN_PHRASE =
 /** Whoever wants to lower their blood pressure has high blood pressure, not low. */
 const LOWERING_PHRASE =
   /\blower(?:s|ing)?(?: (?:my|your|his|her|the))?(?= (?:blood|bp|cholesterol)\b)/gi;
+/** Someone who runs cold does not have a cold. */
+const CHILLINESS_PHRASE = /\b(?:always|feels the|runs?|running|hot (?:to|or)) cold\b/gi;
 
 const getPinyinMatcher = memoize(() =>
   createNameMatcher(
@@ -98,7 +100,10 @@ export function readQuestion(rawText: string, person: Person): Question {
     getTerms: memoize(() => readTerms(text, has)),
     getComplaint: memoize(() =>
       readComplaint(
-        text.replace(CONCERN_PHRASE, ' ').replace(LOWERING_PHRASE, 'high'),
+        text
+          .replace(CONCERN_PHRASE, ' ')
+          .replace(LOWERING_PHRASE, 'high')
+          .replace(CHILLINESS_PHRASE, 'always chilly'),
         [
           ...listMentionedIds(mentions, 'condition'),
           ...GOAL_CONCEPTS.filter(has).map(({ id }) => id),
