@@ -1,11 +1,13 @@
 import type { AddressInfo } from 'node:net';
 import { buildServer, type ServerOptions } from './api/buildServer';
+import { warmEngines } from './domain/warmEngines';
 import { logToStdout } from './log';
 import { parseSettings, SettingsError, type Environment } from './settings';
 
 async function startServer(environment: Environment, options?: ServerOptions): Promise<void> {
   const settings = parseSettings(environment);
   const server = await buildServer(settings, options);
+  warmEngines();
   await server.listen({ host: settings.host, port: settings.port });
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => {
