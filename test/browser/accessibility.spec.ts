@@ -38,6 +38,16 @@ test('findLayoutFaults reports text that cannot wrap', async ({ page }) => {
   expect(await findLayoutFaults(page)).not.toEqual([]);
 });
 
+test('a full-height sheet keeps its title in view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, '/glossary', { textScale: 1.5 });
+  await tapControl(page, 'Acupressure');
+  const title = getHeading(page, 'Acupressure');
+  await expect(title).toBeInViewport();
+  await (await title.elementHandle()).waitForElementState('stable');
+  await expect(title).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('keyboard', () => {
   test('Enter activates a button', async ({ page }) => {
     await openApp(page, '/');

@@ -1,5 +1,11 @@
 import { expect, getHeading, getText, openApp, tapControl, test } from './fixtures';
 
+/** The picture, not its label, receives the tap. */
+async function tapPictureLabel(page, text) {
+  await page.getByRole('img').filter({ hasText: text }).hover();
+  await page.getByRole('img').getByText(text).click({ force: true });
+}
+
 test('a free user gets from a complaint to a picture of a point', async ({ page }) => {
   await openApp(page, '/');
   await tapControl(page, 'Conditions');
@@ -36,9 +42,9 @@ test('the acupoint list finds a code in another spelling', async ({ page }) => {
 test('a region of the body opens its plate, and a label on the plate opens its point', async ({
   page,
 }) => {
-  await openApp(page, '/body');
-  await page.getByRole('img').getByText('Face').click({ force: true });
-  await page.getByRole('img').getByText('EX-HN3').click({ force: true });
+  await openApp(page, '/body', { hasTrial: true });
+  await tapPictureLabel(page, 'Face');
+  await tapPictureLabel(page, 'EX-HN3');
   await expect(getHeading(page, 'EX-HN3 Yintang')).toBeVisible();
 });
 

@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Icon name={TAB_ICONS[name as keyof TabParams]} size={24} color={color} />
             </View>
             <AppText
-              variant="label"
+              variant="tab"
               color={color}
               maxFontSizeMultiplier={MAX_LABEL_SCALE / textScale}
             >

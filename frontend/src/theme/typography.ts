@@ -29,6 +29,7 @@ export const textVariants = {
   caption: { fontSize: 13, lineHeight: 18, fontFamily: fontFamilies.regular },
   captionStrong: { fontSize: 13, lineHeight: 18, fontFamily: fontFamilies.semibold },
   label: { fontSize: 11, lineHeight: 14, fontFamily: fontFamilies.semibold },
+  tab: { fontSize: 10, lineHeight: 14, fontFamily: fontFamilies.semibold },
   numeral: { fontSize: 24, lineHeight: 30, fontFamily: fontFamilies.numeral },
   numeralLarge: { fontSize: 56, lineHeight: 64, fontFamily: fontFamilies.numeral },
 } as const;

@@ -105,7 +105,7 @@ function screenUsage(usage: Usage, profile: Profile): Pick<Usage, 'method' | 'ar
 
   const areas: ApplicationArea[] = suitableAreas.length > 0 ? suitableAreas : ['upper-back'];
   const steps = [
-    `Smooth a little of the blend over the ${formatAreas(areas)} with light, slow strokes for two or three minutes.`,
+    `Smooth a little of the blend over the ${formatAreas(areas)} lightly, with no pressure or rubbing.`,
   ];
   if (skippedAreas.length > 0) steps.push(`Keep it off the ${formatAreas(skippedAreas)}.`);
   if (isInhalationSkipped) steps.push('Do not inhale or diffuse these oils.');

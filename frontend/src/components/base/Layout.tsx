@@ -54,17 +54,22 @@ export function Row({
   );
 }
 
-const MIN_TWO_COLUMN_WIDTH = 310;
+const MIN_REGULAR_WIDTH = 310;
+
+/** True if the screen is narrow for the current text size. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = useSettingsStore((settings) => settings.textScale);
+  return width / (textScale * fontScale) < MIN_REGULAR_WIDTH;
+}
 
 /** Two columns, or one where the screen is too narrow for the text size. */
 export function Grid({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const textScale = useSettingsStore((settings) => settings.textScale);
-  const hasTwoColumns = width / (textScale * fontScale) >= MIN_TWO_COLUMN_WIDTH;
+  const isCompact = useIsCompact();
   return (
     <Row gap="md" align="stretch" isWrapping>
       {Children.map(children, (child) => (
-        <View style={hasTwoColumns ? styles.halfCell : styles.fullCell}>{child}</View>
+        <View style={isCompact ? styles.fullCell : styles.halfCell}>{child}</View>
       ))}
     </Row>
   );

@@ -10,6 +10,7 @@ import { colors, MAX_CONTENT_WIDTH, radii, spacing } from '../../theme/tokens';
 import { Heading } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
 
 interface SheetProps {
   title: string;
@@ -42,11 +43,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
+        {/* It takes the initial focus. Focusing the sheet while it slides in would scroll it out of place. */}
+        <Touchable aria-label="Dismiss" style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.column}>
           <BottomSheet
             enablePanDownToClose
@@ -64,7 +62,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 style={[styles.content, { paddingBottom: insets.bottom + spacing.xxl }]}
               >
                 <Row style={styles.header}>
-                  <Heading level={2} variant="pageTitle">
+                  <Heading level={2} variant="cardTitle">
                     {title}
                   </Heading>
                   <IconButton icon="close" label="Close" onPress={onClose} />

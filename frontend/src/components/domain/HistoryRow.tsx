@@ -3,6 +3,7 @@ import { formatDateTime } from '../../lib/dates';
 import { TOOLS } from '../../lib/tools';
 import type { HistoryRecord } from '../../types/history';
 import { IconWell } from '../base/IconWell';
+import { useIsCompact } from '../base/Layout';
 import { ListRow, type ListRowProps } from '../base/ListRow';
 
 function describeOutcome(record: HistoryRecord): string | undefined {
@@ -17,6 +18,7 @@ export function HistoryRow({
   record,
   ...rowProps
 }: { record: HistoryRecord } & Pick<ListRowProps, 'onPress' | 'isCard'>): ReactElement {
+  const isCompact = useIsCompact();
   const { name, icon } = TOOLS[record.tool];
   const summary = [name, describeOutcome(record)].filter(Boolean).join(' · ');
   return (
@@ -24,7 +26,7 @@ export function HistoryRow({
       {...rowProps}
       title={record.title}
       caption={`${summary}\n${formatDateTime(record.createdAt)}`}
-      leading={<IconWell name={icon} />}
+      leading={!isCompact && <IconWell name={icon} />}
     />
   );
 }

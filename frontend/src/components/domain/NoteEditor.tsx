@@ -4,6 +4,7 @@ import { getFavouriteId, saveFavourite, useFavourite } from '../../store/favouri
 import { MAX_NOTE_LENGTH, type FavouriteTarget } from '../../types/records';
 import { Card } from '../base/Card';
 import { TextField } from '../base/TextField';
+import { RedFlagBanner } from './UrgentBanner';
 
 /** Saves as the user types. Text over the limit is kept as a draft instead of being cut. */
 export function NoteEditor(target: FavouriteTarget): ReactElement {
@@ -30,6 +31,7 @@ export function NoteEditor(target: FavouriteTarget): ReactElement {
           note.length > MAX_NOTE_LENGTH ? `${counter}. Too long: shorten it to save it.` : undefined
         }
       />
+      <RedFlagBanner text={note} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { sources } from '@fragrant-path/knowledge/library/sources';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { showToast } from '../../store/overlayStore';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../base/AppText';
 import { Disclosure } from '../base/Disclosure';
 import { Touchable } from '../base/Touchable';
@@ -20,7 +21,7 @@ export function SourceLink({
 }): ReactElement {
   if (!onPress) return <AppText variant="caption">{title}</AppText>;
   return (
-    <Touchable role="link" onPress={onPress}>
+    <Touchable role="link" onPress={onPress} style={{ paddingVertical: spacing.xs }}>
       <AppText variant="caption" color="accent">
         {title}
       </AppText>

@@ -21,13 +21,13 @@ export function RedFlagBanner({ text }: { text: string }): ReactElement | null {
         isAlert
         icon="warning"
         title="Seek urgent care if this applies"
-        message={`${title}. ${advice}`}
+        message={`${title}\n${advice}`}
       />
     );
   }
   const paragraphs = affirmedFlags
     .slice(0, MAX_ADVICE_COUNT)
     .map(({ kind }) => getRedFlagAdvice(kind))
-    .map(({ title, advice }) => `${title}. ${advice}`);
+    .map(({ title, advice }) => `${title}\n${advice}`);
   return <UrgentBanner advice={paragraphs.join('\n\n')} />;
 }

@@ -1,3 +1,4 @@
+import { getFigure } from '@fragrant-path/knowledge/atlas/figures';
 import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { useRef, type ReactElement } from 'react';
@@ -12,14 +13,26 @@ import type { ScreenProps } from '../../types/routes';
 const ZOOM_FACTOR = 1.7;
 
 export function AcupointZoomScreen({ route }: ScreenProps<'AcupointZoom'>): ReactElement {
-  const viewportWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const windowSize = useWindowDimensions();
+  const viewportWidth = Math.min(windowSize.width, MAX_CONTENT_WIDTH);
+  const verticalScrollRef = useRef<ScrollView>(null);
   const horizontalScrollRef = useRef<ScrollView>(null);
   const acupoint = acupoints.findById(route.params.id);
   if (!acupoint) return <NotFoundScreen />;
 
-  const centrePicture = (contentWidth: number): void => {
+  const centreOnPoint = (): void => {
+    const {
+      plate: { viewBox },
+      placement,
+    } = getFigure(acupoint.id);
+    const [dotX, dotY] = placement.dots[0];
+    const scale = (viewportWidth * ZOOM_FACTOR) / viewBox.width;
     horizontalScrollRef.current?.scrollTo({
-      x: (contentWidth - viewportWidth) / 2,
+      x: (dotX - viewBox.x) * scale - viewportWidth / 2,
+      animated: false,
+    });
+    verticalScrollRef.current?.scrollTo({
+      y: (dotY - viewBox.y) * scale - windowSize.height / 2,
       animated: false,
     });
   };
@@ -33,12 +46,12 @@ export function AcupointZoomScreen({ route }: ScreenProps<'AcupointZoom'>): Reac
         </AppText>
       }
     >
-      <ScrollView>
+      <ScrollView ref={verticalScrollRef} onContentSizeChange={centreOnPoint}>
         <ScrollView
           horizontal
           tabIndex={0}
           ref={horizontalScrollRef}
-          onContentSizeChange={centrePicture}
+          onContentSizeChange={centreOnPoint}
         >
           <View style={{ width: viewportWidth * ZOOM_FACTOR }}>
             <AcupointPicture acupointId={acupoint.id} />

@@ -3,7 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Column } from '../../components/base/Layout';
-import { RedFlagBanner } from '../../components/domain/UrgentBanner';
+import { RedFlagBanner, UrgentBanner } from '../../components/domain/UrgentBanner';
 import { getStatedProfile } from '../../lib/chat/statedContext';
 import { historyStore } from '../../store/historyStore';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -38,14 +38,18 @@ export const Transcript = memo(function Transcript({
         <View style={styles.promptBubble}>
           <AppText selectable>{prompt.text}</AppText>
         </View>
-        <RedFlagBanner text={prompt.text} />
-        {reply && session.tool === 'chat' && (
+        {reply?.isUrgent ? (
+          <UrgentBanner advice={reply.text} />
+        ) : (
+          <RedFlagBanner text={prompt.text} />
+        )}
+        {reply && !reply.isUrgent && session.tool === 'chat' && (
           <>
             <AnswerCard message={reply} />
             <AnswerRecipe message={reply} statedProfile={statedProfile} isLatest={isLatest} />
           </>
         )}
-        {reply && session.tool === 'pattern' && (
+        {reply && !reply.isUrgent && session.tool === 'pattern' && (
           <Card>
             <AppText>{reply.text}</AppText>
           </Card>

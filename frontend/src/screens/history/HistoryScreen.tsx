@@ -33,7 +33,9 @@ function HistoryList({ ids }: { ids: string[] }): ReactElement {
         data={records}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SwipeableHistoryRow record={item} />}
-        initialNumToRender={8}
+        // A swipeable row is slow to mount, so the first frame has few.
+        initialNumToRender={3}
+        updateCellsBatchingPeriod={0}
         onEndReached={() => setVisibleCount(records.length + PAGE_SIZE)}
         ListEmptyComponent={
           isLoading ? (

@@ -1,7 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useHasPainted } from '../../components/base/BelowFold';
 import { IconButton } from '../../components/base/Button';
 import { Icon } from '../../components/base/Icon';
 import { Column, Row } from '../../components/base/Layout';
@@ -33,27 +32,11 @@ function renderDeleteAction(): ReactElement {
 
 export function SwipeableHistoryRow({ record }: { record: HistoryRecord }): ReactElement {
   const { openScreen } = useAppNavigation();
-  const hasPainted = useHasPainted();
   // A swipe with a mouse also fires the row's onPress.
   const isSwipingRef = useRef(false);
   const openRecord = (): void => {
     if (!isSwipingRef.current) openScreen(TOOLS[record.tool].recordScreen, { id: record.id });
   };
-  const row = (
-    <Row gap="xs" style={styles.row}>
-      <Column isFlexible>
-        <HistoryRow record={record} onPress={openRecord} />
-      </Column>
-      <IconButton
-        icon="trash"
-        color="textSecondary"
-        label={`Delete ${record.title}`}
-        onPress={() => deleteWithUndo(record)}
-      />
-    </Row>
-  );
-  // Mounting the gesture costs more than the row itself, so it is attached after the first frame.
-  if (!hasPainted) return row;
   return (
     <ReanimatedSwipeable
       renderRightActions={renderDeleteAction}
@@ -68,7 +51,17 @@ export function SwipeableHistoryRow({ record }: { record: HistoryRecord }): Reac
       }}
       onSwipeableWillOpen={() => deleteWithUndo(record)}
     >
-      {row}
+      <Row gap="xs" style={styles.row}>
+        <Column isFlexible>
+          <HistoryRow record={record} onPress={openRecord} />
+        </Column>
+        <IconButton
+          icon="trash"
+          color="textSecondary"
+          label={`Delete ${record.title}`}
+          onPress={() => deleteWithUndo(record)}
+        />
+      </Row>
     </ReanimatedSwipeable>
   );
 }

@@ -42,7 +42,7 @@ export function HouseholdScreen(): ReactElement {
                 />
               </Column>
               <IconButton
-                icon="settings"
+                icon="edit"
                 label={`Edit ${person.name}`}
                 onPress={() => openScreen('Person', { id: person.id })}
               />

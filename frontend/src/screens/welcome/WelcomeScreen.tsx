@@ -13,27 +13,28 @@ import { spacing } from '../../theme/tokens';
 export function WelcomeScreen(): ReactElement {
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollBody contentContainerStyle={styles.content}>
-        <BrandHeading
-          title="Fragrant Path"
-          caption="Aromatherapy through Traditional Chinese Medicine (TCM)"
-        />
-        <Card title="Disclaimer">
-          <TextList items={DISCLAIMER_STATEMENTS} />
-        </Card>
-      </ScrollBody>
-      <View style={styles.footer}>
+      <ScrollBody contentContainerStyle={styles.body}>
+        <View style={styles.content}>
+          <BrandHeading
+            title="Fragrant Path"
+            caption="Aromatherapy through Traditional Chinese Medicine (TCM)"
+          />
+          <Card title="Disclaimer">
+            <TextList items={DISCLAIMER_STATEMENTS} />
+          </Card>
+        </View>
+        {/* Not pinned, so that at large text sizes it comes after the whole disclaimer. */}
         <Button
           label="I understand"
           onPress={() => updateSettings({ disclaimerAcceptedAt: new Date().toISOString() })}
         />
-      </View>
+      </ScrollBody>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { justifyContent: 'center', gap: spacing.xxl, padding: spacing.xxl },
-  footer: { padding: spacing.xxl, paddingTop: spacing.sm },
+  body: { padding: spacing.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl },
 });
