@@ -4,6 +4,9 @@ import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 export function describeSkinLimit(oil: Oil): string {
   if (oil.hazardous) return 'Do not use it at any strength.';
   if (oil.kind === 'blend') return `${oil.maxDermalPct}%, worked out from its oils.`;
+  if (oil.safetySourceIds.length === 0) {
+    return `${oil.maxDermalPct}%, our own precaution. We found no published safety facts, so we also leave it out for anyone with a caution.`;
+  }
   if (oil.limitBasis === 'own-precaution')
     return `${oil.maxDermalPct}%, our own precaution: we found no published limit.`;
   const ceilingNote =
