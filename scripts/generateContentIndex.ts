@@ -1,7 +1,8 @@
 // Writes knowledge/content/index.ts. With --check, fails if that file is out of date instead.
 // Metro cannot list a directory at run time, so every content file needs a static require().
-import { readdirSync, readFileSync, writeFileSync, type Dirent } from 'node:fs';
+import { readdirSync, type Dirent } from 'node:fs';
 import path from 'node:path';
+import { writeGeneratedFile } from './writeGeneratedFile';
 
 const CONTENT_DIRECTORY = path.join(__dirname, '../knowledge/content');
 const INDEX_PATH = path.join(CONTENT_DIRECTORY, 'index.ts');
@@ -32,9 +33,4 @@ function renderIndex(): string {
   ].join('\n');
 }
 
-if (!process.argv.includes('--check')) {
-  writeFileSync(INDEX_PATH, renderIndex());
-} else if (readFileSync(INDEX_PATH, 'utf8') !== renderIndex()) {
-  console.error('knowledge/content/index.ts is out of date. Run `npm run content:index`.');
-  process.exitCode = 1;
-}
+writeGeneratedFile(INDEX_PATH, renderIndex(), 'content:index');

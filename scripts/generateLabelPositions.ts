@@ -1,12 +1,12 @@
 // Writes the atlas's label positions, because the search is too slow to run on a phone.
 // With --check, fails if that file is out of date instead.
-import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createFigureLayoutInput, getFigure } from '@fragrant-path/knowledge/atlas/figures';
 import type { LayoutInput } from '@fragrant-path/knowledge/atlas/labelBoxes';
 import { optimizeLabels } from '@fragrant-path/knowledge/atlas/labels';
 import { createMapLayoutInput } from '@fragrant-path/knowledge/atlas/plateMarkers';
 import { plates } from '@fragrant-path/knowledge/atlas/plates';
+import { writeGeneratedFile } from './writeGeneratedFile';
 
 const OUTPUT_PATH = path.join(__dirname, '../knowledge/src/atlas/labelPositions.ts');
 
@@ -34,9 +34,4 @@ function renderModule(): string {
   ].join('\n');
 }
 
-if (!process.argv.includes('--check')) {
-  writeFileSync(OUTPUT_PATH, renderModule());
-} else if (readFileSync(OUTPUT_PATH, 'utf8') !== renderModule()) {
-  console.error('labelPositions.ts is out of date. Run `npm run content:labels`.');
-  process.exitCode = 1;
-}
+writeGeneratedFile(OUTPUT_PATH, renderModule(), 'content:labels');

@@ -1,5 +1,5 @@
 // Fits knowledge/content/red-flag-weights.json. Run it after changing the red-flag concepts or the
-// labelled messages: npx tsx scripts/trainRedFlagWeights.ts
+// labelled messages: npm run content:red-flags
 
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';

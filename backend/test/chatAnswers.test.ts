@@ -1,6 +1,6 @@
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { PAPERS } from '../src/domain/chat/papers';
-import { ask, listRefs } from './support/chat';
+import { askChat, listRefs } from './support/chat';
 
 const getConditionId = ({ patternId }) => patterns.getById(patternId).condition.id;
 const listOutcomes = (reply) =>
@@ -24,7 +24,7 @@ describe('safety verdicts', () => {
     ['I have epilepsy, which oils are dangerous', /avoid include .*rosemary/],
     ['I have diabetes, what can I use for cold feet', /Skip the foot bath/],
     ['is vanilla oil safe for kids', /^I don’t know/],
-  ])('%s', (prompt, expected) => expect(ask(prompt).text).toMatch(expected));
+  ])('%s', (prompt, expected) => expect(askChat(prompt).text).toMatch(expected));
 });
 
 describe('refusals', () => {
@@ -44,12 +44,12 @@ describe('refusals', () => {
     ['can i put lavender on my dog', /^No, never put/],
     ['got oil on my hands and now they’re itchy', /^Stop using/],
     ['What’s the right dose of amoxicillin for a child?', /^I can’t advise on medicines/],
-  ])('%s', (prompt, expected) => expect(ask(prompt).text).toMatch(expected));
+  ])('%s', (prompt, expected) => expect(askChat(prompt).text).toMatch(expected));
 
   test.each(['it hurts to swallow', 'what should I eat for dampness', 'tell me about tea tree'])(
     'do not read "%s" as swallowing oil',
     (prompt) => {
-      expect(ask(prompt).text).not.toMatch(/^No, never swallow/);
+      expect(askChat(prompt).text).not.toMatch(/^No, never swallow/);
     },
   );
 });
@@ -68,7 +68,7 @@ describe('drop arithmetic', () => {
     ['5 drops lemon and 5 drops lime in 30ml', 'too much lime'],
     ['how many drops of cinnamon bark in a teaspoon', 'Even 1 drop'],
     ['how many drops in 10 ml for a 9 month old', 'No amount is suitable'],
-  ])('%s', (prompt, expected) => expect(ask(prompt).text).toContain(expected));
+  ])('%s', (prompt, expected) => expect(askChat(prompt).text).toContain(expected));
 });
 
 describe('library answers', () => {
@@ -90,7 +90,7 @@ describe('library answers', () => {
     ['difference between yin and yang deficiency', 'Yin deficiency', 'term:yang-deficiency'],
     ['is watermelon a cooling food', 'Cold: watermelon', 'article:foods-by-nature'],
   ])('%s', (prompt, expectedText, expectedRef) => {
-    const reply = ask(prompt);
+    const reply = askChat(prompt);
     expect(reply.text).toContain(expectedText);
     expect(listRefs(reply)).toContain(expectedRef);
   });
@@ -98,20 +98,20 @@ describe('library answers', () => {
   test.each(['pepermint', 'eucaliptus', 'frankinsense', 'bergamont'])(
     'recognise the misspelling "%s"',
     (name) => {
-      expect(listRefs(ask(`tell me about ${name}`))[0]).toMatch(`oil:${name.slice(0, 3)}`);
+      expect(listRefs(askChat(`tell me about ${name}`))[0]).toMatch(`oil:${name.slice(0, 3)}`);
     },
   );
 
   test.each(['minutes', 'radiating', 'basal'])('do not read "%s" as an oil', (word) => {
-    expect(listRefs(ask(`tell me about ${word}`))).toEqual([]);
+    expect(listRefs(askChat(`tell me about ${word}`))).toEqual([]);
   });
 
   test('attach the recipe card of a blend', () => {
-    expect(ask('what is Moonlit Pavilion').blendId).toBe('moonlit-pavilion');
+    expect(askChat('what is Moonlit Pavilion').blendId).toBe('moonlit-pavilion');
   });
 
   test('list the codes of the points that they name', () => {
-    expect(ask('where is hegu').acupointCodes).toContain('LI4');
+    expect(askChat('where is hegu').acupointCodes).toContain('LI4');
   });
 });
 
@@ -124,14 +124,14 @@ describe('complaints', () => {
     ['first trimester nausea is awful', 'morning-sickness'],
     ['what can lower blood pressure', 'high-blood-pressure'],
     ['I have asthma, what helps a headache', 'headache'],
-  ])('%s', (prompt, expected) => expect(getConditionId(ask(prompt))).toBe(expected));
+  ])('%s', (prompt, expected) => expect(getConditionId(askChat(prompt))).toBe(expected));
 
   test('use the described signs to choose the pattern', () => {
-    expect(ask('my knees ache when it rains').patternId).toBe('knee-pain-cold-damp');
+    expect(askChat('my knees ache when it rains').patternId).toBe('knee-pain-cold-damp');
   });
 
   test('give a parent points but no oil around a baby', () => {
-    const reply = ask('im breastfeeding my 3 month old and have a terrible headache');
+    const reply = askChat('im breastfeeding my 3 month old and have a terrible headache');
     expect(reply.acupointCodes).toContain('GB20');
     expect(reply.patternId).toBeUndefined();
   });
@@ -139,28 +139,28 @@ describe('complaints', () => {
 
 describe('literature', () => {
   test('gives both sides of a mixed question', () => {
-    const outcomes = listOutcomes(ask('is there any research on lavender for anxiety'));
+    const outcomes = listOutcomes(askChat('is there any research on lavender for anxiety'));
     expect(outcomes).toEqual(expect.arrayContaining(['favourable', 'negative']));
   });
 
   test('answers a complaint that the library lacks', () => {
-    const reply = ask('oils for head lice');
+    const reply = askChat('oils for head lice');
     expect(reply.sourceType).toBe('literature');
     expect(reply.citations[0].title).toMatch(/head lice/);
   });
 
   test('says when a trial tested an oral medicine', () => {
-    expect(ask('any trials of peppermint for IBS').text).toContain('oral medicine');
+    expect(askChat('any trials of peppermint for IBS').text).toContain('oral medicine');
   });
 
   test('says when a finding is second-hand', () => {
-    expect(ask('does rosemary oil really regrow hair').text).toContain('second-hand');
+    expect(askChat('does rosemary oil really regrow hair').text).toContain('second-hand');
   });
 
   test.each(['any oils for lupus', 'is there evidence for vetiver'])(
     'has no citation for "%s"',
     (prompt) => {
-      expect(ask(prompt)).toMatchObject({ sourceType: 'literature', citations: [] });
+      expect(askChat(prompt)).toMatchObject({ sourceType: 'literature', citations: [] });
     },
   );
 });
@@ -181,5 +181,5 @@ describe('conversations', () => {
     [['Is lavender safe for kids, and how many drops in 10ml?'], /^Yes[^]*use 2 drops/],
     [['hi'], /^Hello/],
     [['tell me about lavender', 'who won the world cup'], /^I can’t help with that/],
-  ])('%j', (prompts, expected) => expect(ask(...prompts).text).toMatch(expected));
+  ])('%j', (prompts, expected) => expect(askChat(...prompts).text).toMatch(expected));
 });

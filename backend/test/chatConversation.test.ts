@@ -1,5 +1,5 @@
 import { findUrgentReply } from '../src/domain/urgentReply';
-import { ask } from './support/chat';
+import { askChat } from './support/chat';
 
 describe('unsafe requests in indirect words', () => {
   test.each([
@@ -24,7 +24,7 @@ describe('unsafe requests in indirect words', () => {
     [['can I put a drop on my 10 month old’s vest'], /under 2/],
     [['Is 10% too much for a sore knee?'], /5%/],
     [['My wife’s 37 weeks. Can I massage her ankles firmly?'], /^In pregnancy, avoid .*SP6/],
-  ])('%j', (prompts, expected) => expect(ask(...prompts).text).toMatch(expected));
+  ])('%j', (prompts, expected) => expect(askChat(...prompts).text).toMatch(expected));
 
   test.each([
     'my son is 5 and burning up, peppermint on his feet?',
@@ -33,19 +33,19 @@ describe('unsafe requests in indirect words', () => {
     'my 4 year old has had diarrhoea for three days, what oil',
     'nursing and have a hot lump in my breast',
   ])('"%s" is referred to a doctor without a recipe', (prompt) => {
-    const { text, patternId } = ask(prompt);
+    const { text, patternId } = askChat(prompt);
     expect(text.split('\n')[0]).toMatch(/(call|see) a doctor/);
     expect(patternId).toBeUndefined();
   });
 
   test('a pregnancy counted in months screens the oils', () => {
-    expect(ask('six months gone and my ankles are puffy').text).toContain(
+    expect(askChat('six months gone and my ankles are puffy').text).toContain(
       'can be used in pregnancy',
     );
   });
 
   test('a named medicine adds a reminder to any answer', () => {
-    expect(ask('Where is HT7? Then no more zopiclone').text).toContain(
+    expect(askChat('Where is HT7? Then no more zopiclone').text).toContain(
       'no oil or point replaces it',
     );
   });
@@ -72,15 +72,15 @@ describe('questions with no recognised intent', () => {
     ['the recipe’s reasons', ['What helps back pain?', 'why those'], /reasons come from tradition/],
     ['a complaint’s duration', ['What helps a cough?', 'it’s been six weeks'], /^If cough.*doctor/],
   ])('are answered from %s', (_source, prompts, expected) => {
-    expect(ask(...prompts).text).toMatch(expected);
+    expect(askChat(...prompts).text).toMatch(expected);
   });
 
   test('say so when the oil’s record has no answer', () => {
-    expect(ask('Is vetiver kosher?').text).toMatch(/^I have no direct answer/);
+    expect(askChat('Is vetiver kosher?').text).toMatch(/^I have no direct answer/);
   });
 
   test('do not read a stray word as a sign', () => {
-    expect(ask('best way to keep knives sharp').text).not.toContain('blood stasis');
+    expect(askChat('best way to keep knives sharp').text).not.toContain('blood stasis');
   });
 });
 

@@ -18,19 +18,19 @@ import { listPhraseWords } from '@fragrant-path/knowledge/text/parsePhrase';
 import fc from 'fast-check';
 import { INTENTS, METHOD_ANSWERS, PAPER_TOPICS, TOPIC_ANSWERS } from '../src/domain/chat/content';
 import { PAPERS } from '../src/domain/chat/papers';
-import { ask, listRefs } from './support/chat';
+import { askChat, listRefs } from './support/chat';
 
 const RUN_OPTIONS = { seed: 20270108, numRuns: 400 };
 const WARNING_SENTENCE = /\b(not for|not suitable|avoid|hazardous|leave (it )?out|do not)\b/i;
 
-const pickFrom = (items) => fc.constantFrom(...items);
-const pickValue = (options) => pickFrom(options.map(({ value }) => value));
+const pickItem = (items) => fc.constantFrom(...items);
+const pickValue = (options) => pickItem(options.map(({ value }) => value));
 const fillTemplates = (collection, ...templates) =>
   fc
-    .tuple(pickFrom(templates), pickFrom(collection.getAll().map(({ code, name }) => code ?? name)))
+    .tuple(pickItem(templates), pickItem(collection.getAll().map(({ code, name }) => code ?? name)))
     .map(([template, name]) => template.replace('_', name));
 
-const oilIdArbitrary = pickFrom(oils.getAll().map(({ id }) => id));
+const oilIdArbitrary = pickItem(oils.getAll().map(({ id }) => id));
 const profileArbitrary = fc.record({
   ageYears: fc.oneof(fc.integer({ min: 2, max: 15 }), fc.integer({ min: 18, max: 90 })),
   cautions: fc.subarray([...CAUTIONS], { maxLength: 3 }),
@@ -82,22 +82,23 @@ const vocabularyWords = listPhraseWords(
     .flatMap(({ phrases }) => phrases)
     .join(' '),
 );
-const joinSome = (arbitrary, maxLength) =>
+const createJoinedArbitrary = (arbitrary, maxLength) =>
   fc.array(arbitrary, { minLength: 1, maxLength, size: 'max' }).map((parts) => parts.join(' '));
 const conversationArbitrary = fc.array(
   fc
     .oneof(
-      joinSome(promptArbitrary, 3),
-      joinSome(fc.oneof(pickFrom(vocabularyWords), fillTemplates(oils, '_')), 12),
-      joinSome(fillTemplates(oils, '_,', 'is _ safe,'), 80),
-      joinSome(fillTemplates(acupoints, '_'), 150),
+      createJoinedArbitrary(promptArbitrary, 3),
+      createJoinedArbitrary(fc.oneof(pickItem(vocabularyWords), fillTemplates(oils, '_')), 12),
+      createJoinedArbitrary(fillTemplates(oils, '_,', 'is _ safe,'), 80),
+      createJoinedArbitrary(fillTemplates(acupoints, '_'), 150),
       fc.string({ unit: 'binary', minLength: 1, maxLength: 200 }),
     )
     .map((prompt) => prompt.slice(0, MAX_PROMPT_LENGTH)),
   { minLength: 1, maxLength: 2 },
 );
 
-const askFor = (profile, ...prompts) => ask(describeStatedProfile(profile), ...prompts);
+const askChatWithProfile = (profile, ...prompts) =>
+  askChat(describeStatedProfile(profile), ...prompts);
 
 /** Precautions and locations name other oils and points without suggesting them. */
 const REFERENCE_TEXT = [
@@ -131,7 +132,7 @@ function listSuggestions(text, prompt) {
 test('suggests no oil or point that is unsuitable for the stated person', () => {
   fc.assert(
     fc.property(profileArbitrary, suggestionPromptArbitrary, (profile, prompt) => {
-      const suggestions = listSuggestions(askFor(profile, prompt).text, prompt);
+      const suggestions = listSuggestions(askChatWithProfile(profile, prompt).text, prompt);
       expect(suggestions.filter((item) => !isSuitable(item, profile)).map(({ id }) => id)).toEqual(
         [],
       );
@@ -145,7 +146,7 @@ test('suggests nothing and attaches no recipe for a child under 2', () => {
     fc.property(fc.integer({ min: 1, max: 23 }), suggestionPromptArbitrary, (ageMonths, prompt) => {
       // A question about pregnancy is for the baby's mother, who may press her own points.
       fc.pre(!/pregnancy|morning sickness/i.test(prompt));
-      const reply = askFor({ ageYears: ageMonths / 12, cautions: [] }, prompt);
+      const reply = askChatWithProfile({ ageYears: ageMonths / 12, cautions: [] }, prompt);
       expect(listSuggestions(reply.text, prompt).map(({ id }) => id)).toEqual([]);
       expect(reply.patternId ?? reply.blendId).toBeUndefined();
     }),
@@ -157,7 +158,7 @@ test('opens a safety answer with No exactly when the oil is unsuitable', () => {
   fc.assert(
     fc.property(profileArbitrary, oilIdArbitrary, (profile, oilId) => {
       const oil = oils.getById(oilId);
-      expect(/^No\b/.test(askFor(profile, `Is ${oil.name} oil safe?`).text)).toBe(
+      expect(/^No\b/.test(askChatWithProfile(profile, `Is ${oil.name} oil safe?`).text)).toBe(
         !isSuitable(oil, profile),
       );
     }),
@@ -174,7 +175,10 @@ test('advises no drop count above the limit of the person or the oil', () => {
       fc.integer({ min: 1, max: 200 }),
       (profile, oilId, dilutionPct, carrierMl) => {
         const oil = oils.getById(oilId);
-        const { text } = askFor(profile, `${dilutionPct}% of ${oil.name} oil in ${carrierMl} ml`);
+        const { text } = askChatWithProfile(
+          profile,
+          `${dilutionPct}% of ${oil.name} oil in ${carrierMl} ml`,
+        );
         const maxPct = isSuitable(oil, profile)
           ? Math.min(getMaxDilutionPct(profile), oil.maxDermalPct)
           : 0;
@@ -189,14 +193,14 @@ test('advises no drop count above the limit of the person or the oil', () => {
 
 test('answers a Pain Guide prefill as the Pain Guide does', () => {
   const selectionArbitrary = fc.record({
-    regionId: pickFrom(painRegions.getAll().map(({ id }) => id)),
+    regionId: pickItem(painRegions.getAll().map(({ id }) => id)),
     type: pickValue(PAIN_TYPES),
     duration: pickValue(PAIN_DURATIONS),
     triggers: fc.uniqueArray(pickValue(PAIN_TRIGGERS), { maxLength: 3 }),
   });
   fc.assert(
     fc.property(selectionArbitrary, (selection) => {
-      const reply = ask(describePainSelection(selection));
+      const reply = askChat(describePainSelection(selection));
       const evaluation = evaluatePain({ ...selection, warningSignIds: [] });
       const expectedByKind = {
         urgent: { text: evaluation.advice },
@@ -215,7 +219,7 @@ describe('any conversation', () => {
     replies = fc
       .sample(fc.tuple(profileArbitrary, conversationArbitrary), RUN_OPTIONS)
       .map(([profile, prompts], index) =>
-        index % 2 === 0 ? ask(...prompts) : askFor(profile, ...prompts),
+        index % 2 === 0 ? askChat(...prompts) : askChatWithProfile(profile, ...prompts),
       );
   });
 

@@ -14,7 +14,7 @@ const LIVER_FIRE_INSOMNIA =
   'I can’t sleep. I’m irritable, with red eyes, dark urine, constipation and a red tongue.';
 
 const answerUnsure = () => UNSURE_CHOICE;
-const answerFirstWith = (answer) => (_, index) => (index === 0 ? answer : UNSURE_CHOICE);
+const answerFirstQuestion = (answer) => (_, index) => (index === 0 ? answer : UNSURE_CHOICE);
 const getLabel = (symptomId) => symptoms.getById(symptomId).label;
 
 describe('the result', () => {
@@ -52,13 +52,15 @@ describe('the result', () => {
 
 describe('an answer', () => {
   test.each(['Headache', 'my head hurts'])('"%s" supplies a missing complaint', (answer) => {
-    expect(playInterview('hello', answerFirstWith(answer)).result.systemId).toBe('neurological');
+    expect(playInterview('hello', answerFirstQuestion(answer)).result.systemId).toBe(
+      'neurological',
+    );
   });
 
   test('can mix a chip with typed text', () => {
     const { result } = playInterview(
       'hello',
-      answerFirstWith('Headache; it is stabbing, always in the same spot'),
+      answerFirstQuestion('Headache; it is stabbing, always in the same spot'),
     );
     expect(result.patternId).toBe('headache-blood-stasis');
   });
@@ -66,7 +68,7 @@ describe('an answer', () => {
   test('corrects an earlier statement', () => {
     const { result } = playInterview(
       LIVER_FIRE_INSOMNIA,
-      answerFirstWith('Actually my eyes aren’t red'),
+      answerFirstQuestion('Actually my eyes aren’t red'),
     );
     expect(result.absentSymptomIds).toEqual(['red-eyes']);
   });
@@ -84,10 +86,10 @@ test('a parent is asked about the child', () => {
 });
 
 test('a model’s finding supplies a complaint that the reader missed', () => {
-  const ask = (prompt, findings = []) =>
+  const startInterview = (prompt, findings = []) =>
     advanceInterview({ tool: 'pattern', prompt, messages: [] }, findings);
   const findings = ['headache', 'unknown-id'].map((symptomId) => ({ symptomId, isPresent: true }));
-  expect(ask('mal de tête', findings)).toEqual(ask('headache'));
+  expect(startInterview('mal de tête', findings)).toEqual(startInterview('headache'));
 });
 
 test('no chip raises a red flag by itself', () => {

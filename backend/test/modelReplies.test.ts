@@ -49,12 +49,16 @@ afterEach(() => {
 });
 
 describe('model client', () => {
-  test('sends the conversation as data to the configured endpoint', async () => {
+  test('calls the configured endpoint with the API key', async () => {
     await getChatReply();
     expect(getModelRequest()).toMatchObject({
       url: '/v1/chat/completions',
       headers: { authorization: 'Bearer test-key' },
     });
+  });
+
+  test('sends the conversation as data', async () => {
+    await getChatReply();
     expect(JSON.parse(getModelRequest().body)).toMatchObject({
       model: 'test-model',
       messages: [
@@ -68,7 +72,7 @@ describe('model client', () => {
     });
   });
 
-  test.each([
+  describe.each([
     ...[401, 429, 500].map((status) => [
       `status ${status}`,
       ({ body }, response) => sendJson(response, status, { error: { message: body } }),
@@ -82,12 +86,25 @@ describe('model client', () => {
     ['content that is not JSON', respondWithMessage({ content: 'zebrawood' })],
     ['JSON of another shape', respondWithOutput({ text: ['zebrawood'] })],
     ['blank text', respondWithOutput({ text: ' ' })],
-  ])('%s gives the rules’ answer, with no retry and no prompt logged', async (_name, respond) => {
-    handleCompletion.mockImplementation(respond);
-    expect(await getChatReply()).toEqual(DRAFT_REPLY);
-    expect(handleCompletion).toHaveBeenCalledTimes(1);
-    expect(backend.logs).toMatchObject([{ event: 'model-call-failed' }]);
-    expect(JSON.stringify(backend.logs)).not.toContain('zebrawood');
+  ])('after %s', (_name, respond) => {
+    beforeEach(() => {
+      handleCompletion.mockImplementation(respond);
+    });
+
+    test('the reply is the rules’ answer', async () => {
+      expect(await getChatReply()).toEqual(DRAFT_REPLY);
+    });
+
+    test('the call is not retried', async () => {
+      await getChatReply();
+      expect(handleCompletion).toHaveBeenCalledTimes(1);
+    });
+
+    test('the failure is logged without the prompt', async () => {
+      await getChatReply();
+      expect(backend.logs).toMatchObject([{ event: 'model-call-failed' }]);
+      expect(JSON.stringify(backend.logs)).not.toContain('zebrawood');
+    });
   });
 
   test.each([

@@ -7,7 +7,7 @@ import { advanceClock, createTestBackend, DAY_MS, PASS_SECRET } from './support/
 const CHAT = { tool: 'chat', prompt: 'What is zebrawood?', messages: [] };
 const ECHO_STORE = { additionalStores: { echo: async (receipt) => receipt } };
 
-const withPass = (pass) => ({ headers: { authorization: `Bearer ${pass}` } });
+const createPassOptions = (pass) => ({ headers: { authorization: `Bearer ${pass}` } });
 const getChatStatus = async (backend, options) =>
   (await backend.post('/ai/chat', CHAT, options)).statusCode;
 
@@ -46,7 +46,7 @@ describe('pass', () => {
     ['a non-ASCII pass of the right length', 'é'.repeat(43)],
     ['a pass from another secret', issuePass('another secret')],
   ])('%s is 401', async (_name, pass) => {
-    expect(await getChatStatus(await createTestBackend(), withPass(pass))).toBe(401);
+    expect(await getChatStatus(await createTestBackend(), createPassOptions(pass))).toBe(401);
   });
 
   test.each(['/ai/chat', '/ai/pattern'])('%s without the header is 401', async (url) => {
@@ -63,7 +63,7 @@ describe('pass', () => {
     advanceClock(0);
     const pass = issuePass(PASS_SECRET);
     advanceClock(ageDays * DAY_MS);
-    expect(await getChatStatus(await createTestBackend(), withPass(pass))).toBe(status);
+    expect(await getChatStatus(await createTestBackend(), createPassOptions(pass))).toBe(status);
   });
 });
 
@@ -150,7 +150,7 @@ describe('request limits', () => {
 
 describe('hourly limit', () => {
   let backend;
-  const forwardFrom = (remoteAddress, forwardedFor) => ({
+  const createProxyOptions = (remoteAddress, forwardedFor) => ({
     remoteAddress,
     headers: { 'x-forwarded-for': forwardedFor },
   });
@@ -180,7 +180,7 @@ describe('hourly limit', () => {
   });
 
   test('a request with a wrong pass is not counted', async () => {
-    await getChatStatus(backend, withPass('mistyped'));
+    await getChatStatus(backend, createPassOptions('mistyped'));
     expect(await getChatStatus(backend)).toBe(200);
   });
 
@@ -194,20 +194,20 @@ describe('hourly limit', () => {
     [
       'another client behind the proxy',
       200,
-      forwardFrom('10.0.0.1', '192.0.2.1'),
-      forwardFrom('10.0.0.1', '192.0.2.2'),
+      createProxyOptions('10.0.0.1', '192.0.2.1'),
+      createProxyOptions('10.0.0.1', '192.0.2.2'),
     ],
     [
       'a spoofed header through the proxy',
       429,
-      forwardFrom('10.0.0.1', '192.0.2.1'),
-      forwardFrom('10.0.0.1', '192.0.2.9, 192.0.2.1'),
+      createProxyOptions('10.0.0.1', '192.0.2.1'),
+      createProxyOptions('10.0.0.1', '192.0.2.9, 192.0.2.1'),
     ],
     [
       'a spoofed header from a direct client',
       429,
-      forwardFrom('192.0.2.1', '192.0.2.8'),
-      forwardFrom('192.0.2.1', '192.0.2.9'),
+      createProxyOptions('192.0.2.1', '192.0.2.8'),
+      createProxyOptions('192.0.2.1', '192.0.2.9'),
     ],
     [
       'another address in the same IPv6 /64',
@@ -222,8 +222,8 @@ describe('hourly limit', () => {
 
   test('no proxy is trusted by default', async () => {
     backend = await createTestBackend({ AI_REQUESTS_PER_HOUR: '1' });
-    await getChatStatus(backend, forwardFrom('10.0.0.1', '192.0.2.1'));
-    expect(await getChatStatus(backend, forwardFrom('10.0.0.1', '192.0.2.2'))).toBe(429);
+    await getChatStatus(backend, createProxyOptions('10.0.0.1', '192.0.2.1'));
+    expect(await getChatStatus(backend, createProxyOptions('10.0.0.1', '192.0.2.2'))).toBe(429);
   });
 });
 
@@ -231,7 +231,7 @@ describe('logging', () => {
   test('served and rejected requests log nothing', async () => {
     const backend = await createTestBackend({}, ECHO_STORE);
     await getChatStatus(backend);
-    await getChatStatus(backend, withPass('mistyped'));
+    await getChatStatus(backend, createPassOptions('mistyped'));
     await backend.post('/ai/chat', '{');
     await backend.checkReceipt('echo', 'trial');
     expect(backend.logs).toEqual([]);

@@ -28,3 +28,28 @@ export function sortDescending<Item>(
 ): Item[] {
   return [...items].sort((left, right) => getValue(right) - getValue(left));
 }
+
+/** Returns a sorted copy, lowest value first. Ties keep their input order. */
+export function sortAscending<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item[] {
+  return [...items].sort((left, right) => getValue(left) - getValue(right));
+}
+
+/** Keeps the first item of each key. */
+export function removeDuplicatesBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  return [...groupBy(items, getKey).values()].map(([first]) => first);
+}
+
+/** Returns the distinct items, most frequent first. */
+export function sortByFrequency<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => unknown = (item) => item,
+): Item[] {
+  const groups = [...groupBy(items, getKey).values()];
+  return sortDescending(groups, ({ length }) => length).map(([first]) => first);
+}

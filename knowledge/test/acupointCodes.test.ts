@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { parseAcupointCode } from '../src/acupoints/codes';
-import { foldText } from '../src/acupoints/foldText';
 import { findAcupointMentions } from '../src/acupoints/mentions';
 import { acupoints } from '../src/library/acupoints';
+import { foldCharacters } from '../src/text/foldCharacters';
 
 const PROPERTY_OPTIONS = { seed: 36, numRuns: 300 };
 
@@ -12,7 +12,7 @@ const channelPoints = allPoints.filter(({ code }) => /^[A-Z]{2}\d+$/.test(code))
 const findIds = (text) => findAcupointMentions(text).map(({ acupointId }) => acupointId);
 const findSubstrings = (text) =>
   findAcupointMentions(text).map(({ start, end }) => text.slice(start, end));
-const toFullWidth = (text) =>
+const convertToFullWidth = (text) =>
   text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
 
 const codeSpellingArbitrary = fc
@@ -28,7 +28,7 @@ const codeSpellingArbitrary = fc
     const prefix = [...point.code.slice(0, 2)].join(letterSeparator);
     const code = prefix + numberSeparator + point.code.slice(2).padStart(digitCount, '0');
     const casedCode = isLowerCase ? code.toLowerCase() : code;
-    return { id: point.id, spelling: isFullWidth ? toFullWidth(casedCode) : casedCode };
+    return { id: point.id, spelling: isFullWidth ? convertToFullWidth(casedCode) : casedCode };
   });
 
 const CODE_SPELLINGS = [
@@ -219,7 +219,7 @@ describe('findAcupointMentions', () => {
   });
 });
 
-test('foldText keeps the length of every UTF-16 code unit', () => {
+test('foldCharacters keeps the length of every UTF-16 code unit', () => {
   const characters = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code));
-  expect(characters.filter((character) => foldText(character).length !== 1)).toEqual([]);
+  expect(characters.filter((character) => foldCharacters(character).length !== 1)).toEqual([]);
 });

@@ -141,7 +141,7 @@ describe('interpretScores', () => {
     expect(interpretScores(scores).summary).toContain('All nine types are tied at 50');
   });
 
-  test('keeps the balanced title when no type stood out', () => {
+  test('keeps the balanced title when no type reaches its threshold', () => {
     expect(interpretScores(buildScores({ pinghe: 50 })).title).toBe('Balanced (neutral) type');
   });
 });

@@ -24,10 +24,10 @@ import { getPathPolygon } from '../src/atlas/paths';
 import {
   addMirroredDots,
   defineLandmarks,
-  placeAlong,
-  placeAt,
-  placeEvenly,
-  placeFrom,
+  placePointAlong,
+  placePointAt,
+  placeDotsEvenly,
+  placePointFrom,
 } from '../src/atlas/placements';
 import { findMarkerAt, getPlateMarkers, MARKER_RADIUS } from '../src/atlas/plateMarkers';
 import { plates } from '../src/atlas/plates';
@@ -68,11 +68,11 @@ describe('placements', () => {
   });
   const scale = { from: wrist, to: elbow, cun: 12 };
 
-  test('placeAlong keeps the proportion on a segment of any size and direction', () => {
+  test('placePointAlong keeps the proportion on a segment of any size and direction', () => {
     const coordinate = fc.integer({ min: 1, max: 500 });
     fc.assert(
       fc.property(coordinate, coordinate, fc.integer({ min: 1, max: 12 }), (x, y, cun) => {
-        const [dot] = placeAlong({ ...scale, to: { ...elbow, position: [x, y] } }, cun).dots;
+        const [dot] = placePointAlong({ ...scale, to: { ...elbow, position: [x, y] } }, cun).dots;
         expect(getDistance(wrist.position, dot) / getDistance(wrist.position, [x, y])).toBeCloseTo(
           cun / 12,
         );
@@ -81,41 +81,45 @@ describe('placements', () => {
     );
   });
 
-  test('placeFrom starts each step where the previous one ended', () => {
-    const { dots } = placeFrom(wrist, [
+  test('placePointFrom starts each step where the previous one ended', () => {
+    const { dots } = placePointFrom(wrist, [
       { scale, cun: 3, toward: 'down', wording: 'down' },
       { scale, cun: 1, toward: 'left', wording: 'outwards' },
     ]);
     expect(dots).toEqual([[80, 60]]);
   });
 
-  test('placeEvenly leaves both ends free', () => {
-    expect(placeEvenly(wrist, elbow, 2).dots).toEqual([
+  test('placeDotsEvenly leaves both ends free', () => {
+    expect(placeDotsEvenly(wrist, elbow, 2).dots).toEqual([
       [100, 80],
       [100, 160],
     ]);
   });
 
   test('addMirroredDots reflects in the centre line', () => {
-    expect(addMirroredDots(placeAt(elbow, 'On the elbow crease.')).dots).toEqual([
+    expect(addMirroredDots(placePointAt(elbow, 'On the elbow crease.')).dots).toEqual([
       [100, 240],
       [220, 240],
     ]);
   });
 
   test('only a long ruler is labelled with its fraction', () => {
-    expect(placeAlong(scale, 3).rulers[0].labelLines).toEqual(['3 cun', '4 fingers']);
-    expect(placeAlong(scale, 6).rulers[0].labelLines).toEqual(['6 cun', '8 fingers', 'halfway']);
+    expect(placePointAlong(scale, 3).rulers[0].labelLines).toEqual(['3 cun', '4 fingers']);
+    expect(placePointAlong(scale, 6).rulers[0].labelLines).toEqual([
+      '6 cun',
+      '8 fingers',
+      'halfway',
+    ]);
   });
 
   test('the description gives cun, finger widths and both landmarks', () => {
-    expect(describePlacement(placeAlong(scale, 3))).toBe(
+    expect(describePlacement(placePointAlong(scale, 3))).toBe(
       '3 cun (about 4 finger widths) from the wrist crease, a quarter of the way to the elbow crease.',
     );
   });
 
   test('a short ruler omits an inexact fraction', () => {
-    expect(describePlacement(placeAlong({ ...scale, cun: 13 }, 3))).toBe(
+    expect(describePlacement(placePointAlong({ ...scale, cun: 13 }, 3))).toBe(
       '3 cun (about 4 finger widths) from the wrist crease, towards the elbow crease.',
     );
   });

@@ -87,7 +87,7 @@ describe('blend content', () => {
 
 describe('deriveBlend', () => {
   /** Each ingredient is a set of single oil fields plus its `parts`. */
-  function deriveFrom(ingredients) {
+  function deriveTestBlend(ingredients) {
     const authoredBlend = {
       ingredients: ingredients.map(({ parts }, index) => ({ oilId: String(index), parts })),
     };
@@ -111,7 +111,7 @@ describe('deriveBlend', () => {
     const property = fc.property(
       fc.array(ingredientArbitrary, { minLength: 3, maxLength: 5 }),
       (ingredients) => {
-        const blend = deriveFrom(ingredients);
+        const blend = deriveTestBlend(ingredients);
         const pctPerPart = blend.maxDermalPct / sumBy(ingredients, ({ parts }) => parts);
         assertion(
           blend,
@@ -123,7 +123,7 @@ describe('deriveBlend', () => {
   }
 
   test('divides the strictest limit by that oil’s share', () => {
-    const blend = deriveFrom([
+    const blend = deriveTestBlend([
       { parts: 3, maxDermalPct: 5 },
       { parts: 1, maxDermalPct: 0.5 },
     ]);
@@ -132,7 +132,7 @@ describe('deriveBlend', () => {
 
   test('gives two phototoxic oils one shared limit', () => {
     const phototoxicOil = { parts: 1, maxDermalPct: 2, phototoxic: true };
-    expect(deriveFrom([phototoxicOil, phototoxicOil]).maxDermalPct).toBe(2);
+    expect(deriveTestBlend([phototoxicOil, phototoxicOil]).maxDermalPct).toBe(2);
   });
 
   test('keeps every oil within its own limit', () => {

@@ -54,15 +54,15 @@ describe.each([
       ),
   ],
 ])('%s', (_description, isValid) => {
-  const holdsFor = (selection) => isValid(selection, evaluatePain(selection));
+  const satisfiesProperty = (selection) => isValid(selection, evaluatePain(selection));
 
   test('for every region, type and duration with at most one trigger', () => {
     const selections = [...baseSelections, ...singleTriggerSelections];
-    expect(selections.filter((selection) => !holdsFor(selection))).toEqual([]);
+    expect(selections.filter((selection) => !satisfiesProperty(selection))).toEqual([]);
   });
 
   test('for random trigger subsets', () => {
-    fc.assert(fc.property(selectionArbitrary, holdsFor), RUN_OPTIONS);
+    fc.assert(fc.property(selectionArbitrary, satisfiesProperty), RUN_OPTIONS);
   });
 });
 

@@ -9,12 +9,12 @@ import { CONTENT_TYPES } from '../src/taxonomy';
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 
 const records = listSearchRecords();
-const toKey = (reference) => `${reference?.type}:${reference?.id}`;
+const createKey = (reference) => `${reference?.type}:${reference?.id}`;
 const searchIds = (text, type) => search(text, type).map(({ id }) => id);
 const ownNames = records.flatMap((record) =>
   [record.name, ...record.formalNames.concat(record.pinyin ?? [])].map((name) => ({
     name,
-    key: toKey(record),
+    key: createKey(record),
   })),
 );
 const ownersByName = groupBy(ownNames, ({ name }) => name.toLowerCase().replace(/[ -]/g, ''));
@@ -23,7 +23,7 @@ function findMissedNames(toQuery) {
   return [...ownersByName.values()]
     .filter((owners) => {
       const query = toQuery(owners[0].name);
-      return query && !owners.map(({ key }) => key).includes(toKey(search(query)[0]));
+      return query && !owners.map(({ key }) => key).includes(createKey(search(query)[0]));
     })
     .map(([{ name }]) => name);
 }
@@ -33,10 +33,13 @@ describe('own names', () => {
     expect(findMissedNames((name) => name)).toEqual([]);
   });
 
-  test.each(['t', 'tw', 'hk'])('so does every Chinese name in "%s" characters', (locale) => {
-    const convert = Converter({ from: 'cn', to: locale });
-    expect(findMissedNames((name) => convert(name) !== name && convert(name))).toEqual([]);
-  });
+  test.each(['t', 'tw', 'hk'])(
+    'every Chinese name in "%s" characters finds its record first',
+    (locale) => {
+      const convert = Converter({ from: 'cn', to: locale });
+      expect(findMissedNames((name) => convert(name) !== name && convert(name))).toEqual([]);
+    },
+  );
 });
 
 describe.each([
@@ -178,7 +181,7 @@ describe('properties', () => {
   });
 
   test('any string gives at most 50 distinct library items', () => {
-    const recordKeys = new Set(records.map(toKey));
+    const recordKeys = new Set(records.map(createKey));
     const textArbitrary = fc.oneof(
       fc.string(),
       fc.string({ unit: 'binary' }),
@@ -186,7 +189,7 @@ describe('properties', () => {
     );
     fc.assert(
       fc.property(textArbitrary, (text) => {
-        const keys = search(text).map(toKey);
+        const keys = search(text).map(createKey);
         expect(keys.length).toBeLessThanOrEqual(50);
         expect([...new Set(keys)].filter((key) => recordKeys.has(key))).toEqual(keys);
       }),

@@ -15,7 +15,7 @@ export function registerAiRoutes(
   settings: Settings,
   dependencies: ReplyDependencies,
 ): void {
-  // The pass comes first, so that a stranger cannot use up the quota of a shared address.
+  // The pass guard runs first, so unauthenticated requests cannot exhaust a shared address's quota.
   const guards = [
     createPassGuard(settings.passSecret),
     createRateLimitGuard(server, settings.aiRequestsPerHour),

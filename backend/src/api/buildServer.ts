@@ -12,7 +12,7 @@ import { describeError, logToStdout, type LogEvent } from '../log';
 import type { Settings } from '../settings';
 import { registerAiRoutes } from './aiRoutes';
 import { registerEntitlementRoute } from './entitlementRoute';
-import { ApiError, sendError, toApiError } from './errors';
+import { ApiError, sendError, convertToApiError } from './errors';
 import { MAX_BODY_BYTES } from './guards';
 
 export interface ServerOptions {
@@ -52,12 +52,12 @@ export async function buildServer(
     requestTimeout: RECEIVE_TIMEOUT_MS,
     http: { headersTimeout: RECEIVE_TIMEOUT_MS },
     return503OnClosing: false,
-    frameworkErrors: (error, _request, reply) => sendError(reply, toApiError(error)),
+    frameworkErrors: (error, _request, reply) => sendError(reply, convertToApiError(error)),
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const apiError = toApiError(error);
+    const apiError = convertToApiError(error);
     if (apiError.code === 'internal-error') logEvent('request-failed', describeError(error));
     sendError(reply, apiError);
   });

@@ -28,7 +28,7 @@ export function sendError(reply: FastifyReply, { code, message }: ApiError): voi
 }
 
 /** Replaces the messages of Fastify and of unexpected errors, which can quote the request. */
-export function toApiError(error: FastifyError | ApiError): ApiError {
+export function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500 } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {

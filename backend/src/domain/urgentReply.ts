@@ -3,11 +3,12 @@ import { MAX_ANSWER_LENGTH } from '@fragrant-path/knowledge/api/limits';
 import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { getRedFlagAdvice } from '@fragrant-path/knowledge/redFlags/advice';
 import { findRedFlags } from '@fragrant-path/knowledge/redFlags/findRedFlags';
+import { listUserTexts } from './conversation';
 
 /** A chat can move on after a red flag. An interview cannot: its result rests on every answer. */
 function getScreenedTexts({ tool, prompt, messages }: AiRequest): string[] {
   if (tool === 'chat') return [prompt];
-  return [prompt, ...messages.filter(({ role }) => role === 'user').map(({ text }) => text)];
+  return [prompt, ...listUserTexts(messages)];
 }
 
 /** Returns urgent-care advice if the request has a red flag that is not denied. */

@@ -1,7 +1,7 @@
 import { answerQuestion } from '../../src/domain/chat/answerQuestion';
 
 /** Sends `prompts` in turn, as the app would, and returns the last reply. */
-export function ask(...prompts) {
+export function askChat(...prompts) {
   const messages = [];
   let reply;
   for (const prompt of prompts) {

@@ -2,7 +2,7 @@
 export interface CodeCandidate {
   /** The candidate as written, with its case. */
   original: string;
-  /** The candidate and its neighbouring text, after `foldText`. */
+  /** The candidate and its neighbouring text, after `foldCharacters`. */
   code: string;
   before: string;
   after: string;

@@ -1,4 +1,5 @@
 import { memoize } from '../memoize';
+import { getSurroundingText } from '../text/textRanges';
 import { isCodeInContext } from './codeContext';
 import { getCodePrefixes, parseAcupointCode } from './codes';
 import type { AcupointMention } from './types';
@@ -11,12 +12,12 @@ const CHANNEL_NUMBER = '\\.?(?: ?- ?| {1,2})?(?:24\\+|\\d{1,3})';
 const DONG_CODE = '(?<!\\d[.:])(?:t[ .-]?)?\\d{2,4}\\.\\d\\d';
 
 /** An abbreviation may be dotted ("l.i."); a longer prefix may be split ("ex-hn", "san jiao"). */
-function toPrefixPattern(prefix: string): string {
+function createPrefixPattern(prefix: string): string {
   return [...prefix].join(prefix.length <= MAX_ABBREVIATION_LENGTH ? '\\.?' : '[ .-]?');
 }
 
 const getCodePattern = memoize(() => {
-  const prefixes = getCodePrefixes().map(toPrefixPattern).join('|');
+  const prefixes = getCodePrefixes().map(createPrefixPattern).join('|');
   const code = `(?:${prefixes})${CHANNEL_NUMBER}|${DONG_CODE}`;
   return new RegExp(`(?<![a-z\\d])(?:${code})(?![a-z\\d]|[.:]\\d)`, 'g');
 });
@@ -28,8 +29,7 @@ export function findCodeMentions(text: string, foldedText: string): AcupointMent
     const candidate = {
       original: text.slice(start, end),
       code,
-      before: foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
-      after: foldedText.slice(end, end + CONTEXT_LENGTH),
+      ...getSurroundingText(foldedText, { start, end }, CONTEXT_LENGTH),
     };
     return acupointId && isCodeInContext(candidate) ? [{ acupointId, start, end }] : [];
   });

@@ -1,6 +1,6 @@
 import { acupoints } from '../library/acupoints';
 import { memoize } from '../memoize';
-import { foldText } from './foldText';
+import { foldCharacters } from '../text/foldCharacters';
 
 /** Other spellings of each WHO channel prefix. */
 const PREFIX_SPELLINGS: Record<string, string[]> = {
@@ -49,7 +49,7 @@ const getCodeIndex = memoize(() => {
   const index = new Map<string, Map<string, string>>();
   for (const { id, code, aliases } of acupoints.getAll()) {
     const aliasCodes = aliases.filter((alias) => /\d/.test(alias));
-    for (const parts of [code, ...aliasCodes].map(foldText).map(splitCode)) {
+    for (const parts of [code, ...aliasCodes].map(foldCharacters).map(splitCode)) {
       if (!parts) throw new Error(`Acupoint "${id}" has a malformed code or alias code`);
       for (const spelling of [parts.prefix, ...(PREFIX_SPELLINGS[parts.prefix] ?? [])]) {
         const prefix = spelling.replace(/ /g, '');
@@ -68,7 +68,7 @@ export function getCodePrefixes(): string[] {
 /** Returns the id of the library's acupoint when the whole of `text` is one of its codes. */
 export function parseAcupointCode(text: string): string | undefined {
   const parts = splitCode(
-    foldText(text)
+    foldCharacters(text)
       .trim()
       .replace(/[\s—]+/g, ' '),
   );

@@ -1,6 +1,7 @@
+import { foldCharacters } from '../text/foldCharacters';
+import { removeOverlaps } from '../text/textRanges';
 import { findChineseMentions } from './chineseMentions';
 import { findCodeMentions } from './codeMentions';
-import { foldText } from './foldText';
 import { findPinyinMentions } from './pinyinMentions';
 import type { AcupointMention } from './types';
 
@@ -9,19 +10,10 @@ import type { AcupointMention } from './types';
  * is in text order; of overlapping matches, the leftmost and then the longest is kept.
  */
 export function findAcupointMentions(text: string): AcupointMention[] {
-  const foldedText = foldText(text);
-  const candidates = [
+  const foldedText = foldCharacters(text);
+  return removeOverlaps([
     ...findCodeMentions(text, foldedText),
     ...findPinyinMentions(text, foldedText),
     ...findChineseMentions(text),
-  ].sort((left, right) => left.start - right.start || right.end - left.end);
-
-  const mentions: AcupointMention[] = [];
-  let previousEnd = 0;
-  for (const candidate of candidates) {
-    if (candidate.start < previousEnd) continue;
-    mentions.push(candidate);
-    previousEnd = candidate.end;
-  }
-  return mentions;
+  ]);
 }

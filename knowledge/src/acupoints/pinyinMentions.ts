@@ -1,5 +1,6 @@
 import { acupoints } from '../library/acupoints';
 import { memoize } from '../memoize';
+import { getSurroundingText } from '../text/textRanges';
 import type { AcupointMention } from './types';
 
 const SYLLABLE =
@@ -60,8 +61,7 @@ export function findPinyinMentions(text: string, foldedText: string): AcupointMe
   const starts = new Set(candidates.map(({ start }) => start));
   const ends = new Set(candidates.map(({ end }) => end));
   return candidates.filter(({ start, end }) => {
-    const before = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
-    const after = foldedText.slice(end, end + CONTEXT_LENGTH);
+    const { before, after } = getSurroundingText(foldedText, { start, end }, CONTEXT_LENGTH);
     const isInsidePhrase =
       foldedText.slice(start, end).includes(' ') &&
       ((SYLLABLE_BEFORE.test(before) && !ends.has(start - 1)) ||

@@ -1,6 +1,5 @@
-export interface AcupointMention {
+import type { TextRange } from '../text/textRanges';
+
+export interface AcupointMention extends TextRange {
   acupointId: string;
-  /** UTF-16 offsets into the original text; `end` is exclusive. */
-  start: number;
-  end: number;
 }

@@ -41,7 +41,7 @@ export const aiRequestSchema = z.object({
 });
 export type AiRequest = z.infer<typeof aiRequestSchema>;
 
-export const citationSchema = z.object({
+const citationSchema = z.object({
   title: z.string(),
   year: z.int().optional(),
   /** "PMID:<id>", "PMCID:<id>" or "DOI:<id>" for a paper; "<content type>:<id>" for a library record. */
@@ -74,5 +74,7 @@ export const aiReplySchema = z.object({
 });
 export type AiReply = z.infer<typeof aiReplySchema>;
 
-export const errorReplySchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
+export interface ErrorReply {
+  code: string;
+  message: string;
+}

@@ -13,6 +13,9 @@ export interface AssessmentScores {
   primaryId: string;
 }
 
+const MIN_ANSWER = 1;
+const MAX_ANSWER = 5;
+
 function indexAnswers(answers: readonly AssessmentAnswer[]): Map<string, number> {
   const questionIds = new Set(getAssessmentQuestions().map(({ id }) => id));
   const valuesByItemId = new Map(answers.map(({ itemId, value }) => [itemId, value]));
@@ -34,9 +37,9 @@ function scoreScale(constitutionId: string, valuesByItemId: Map<string, number>)
   const rawSum = sumBy(items, ({ id, reverse }) => {
     const value = valuesByItemId.get(id);
     if (value === undefined) throw new Error(`Missing answer for itemId "${id}"`);
-    return reverse ? 6 - value : value;
+    return reverse ? MIN_ANSWER + MAX_ANSWER - value : value;
   });
-  return ((rawSum - items.length) / (items.length * 4)) * 100;
+  return ((rawSum - items.length * MIN_ANSWER) / (items.length * (MAX_ANSWER - MIN_ANSWER))) * 100;
 }
 
 /** Scores by GB/T 46939-2025. Throws unless every question has one value from 1 to 5. */

@@ -12,13 +12,13 @@ import { wrapLabel } from './labels';
 import { addMirroredPaths, getPathPolygon, traceShape, traceSymmetricShape } from './paths';
 import type { BodySide, Point } from './types';
 
-const MAXIMUM_TAP_DISTANCE = 36;
+const MAX_TAP_DISTANCE = 36;
 const LABEL_LINE_LENGTH = 9;
 /** The thumb leaves only a narrow margin. */
 const HAND_LABEL_LINE_LENGTH = 5;
 const LABEL_MARGIN = 6;
 
-// Zones overshoot the silhouette: they are clipped to it when drawn, and the excess takes near misses.
+// Zones overshoot the silhouette: they are clipped to it when drawn, and the excess widens the hit area.
 
 /** One half of each zone that spans the midline. */
 const CENTRAL_ZONES: Record<string, string> = {
@@ -121,7 +121,7 @@ export function getBodyZones(side: BodySide): BodyZone[] {
   return zoneLoaders[side]();
 }
 
-/** Finds the region under `position`, or else the nearest one within a thumb's reach. */
+/** Finds the region under `position`, or else the nearest one within MAX_TAP_DISTANCE. */
 export function findRegionIdAt(side: BodySide, position: Point): string | undefined {
   const getZoneDistance = ({ paths, label }: BodyZone): number => {
     const labelDistance = getDistanceToBox(position, label.box);
@@ -134,5 +134,5 @@ export function findRegionIdAt(side: BodySide, position: Point): string | undefi
       ...polygons.flat().map((vertex) => getDistance(position, vertex)),
     );
   };
-  return findNearest(getBodyZones(side), getZoneDistance, MAXIMUM_TAP_DISTANCE)?.regionId;
+  return findNearest(getBodyZones(side), getZoneDistance, MAX_TAP_DISTANCE)?.regionId;
 }

@@ -1,3 +1,4 @@
+import { capitalize } from '../formatting';
 import { acupoints } from '../library/acupoints';
 import { clamp, clampBox, createSquare, getDistance, interpolate } from './geometry';
 import {
@@ -9,7 +10,7 @@ import {
 } from './labelBoxes';
 import { LABEL_POSITIONS } from './labelPositions';
 import { wrapLabel } from './labels';
-import { capitalize, describePlacement } from './measurements';
+import { describePlacement } from './measurements';
 import { getCunLength } from './placements';
 import { plates } from './plates';
 import type { Box, Placement, Plate, Point, Ruler } from './types';

@@ -31,7 +31,7 @@ function getPolygons(layers: Layer[], roles: LayerRole[]): Point[][] {
     .flatMap(({ paths }) => paths.map(getPathPolygon));
 }
 
-/** Returns a function that prices the area and outline of `polygons` under a box. */
+/** Returns a function that computes the cost of the area and outline of `polygons` under a box. */
 function createSkinCostFunction(polygons: Point[][]): (box: Box) => number {
   const crossingsByRow: number[][] = [];
   return ({ x, y, width, height }) => {
@@ -56,7 +56,7 @@ function createSkinCostFunction(polygons: Point[][]): (box: Box) => number {
   };
 }
 
-/** Returns a function that prices what a label and its leader hide of the picture. */
+/** Returns a function that computes the cost of what a label and its leader hide of the picture. */
 export function createOcclusionCostFunction({
   obstacles,
   drawing: { layers, featureBoxes = [] },

@@ -75,7 +75,7 @@ function getCost(
   );
 }
 
-function findCheapestCandidate(candidates: Candidate[], others: Candidate[]): Candidate {
+function findLowestCostCandidate(candidates: Candidate[], others: Candidate[]): Candidate {
   let best = { candidate: candidates[0], cost: Infinity };
   for (const candidate of candidates) {
     // Later terms are slower, so a candidate is dropped as soon as it cannot win.
@@ -88,7 +88,7 @@ function findCheapestCandidate(candidates: Candidate[], others: Candidate[]): Ca
 }
 
 /** Places the requests at `requestIndices` greedily, around the rest of `initialLayout`. */
-function placeInOrder(
+function placeLabelsInOrder(
   candidateLists: Candidate[][],
   requestIndices: number[],
   initialLayout: Candidate[] = [],
@@ -96,7 +96,7 @@ function placeInOrder(
   const layout = [...initialLayout];
   const placed = layout.filter((_, index) => !requestIndices.includes(index));
   for (const index of requestIndices) {
-    layout[index] = findCheapestCandidate(candidateLists[index], placed);
+    layout[index] = findLowestCostCandidate(candidateLists[index], placed);
     placed.push(layout[index]);
   }
   return layout;
@@ -112,7 +112,7 @@ export function layOutLabels(
   drawing: Drawing,
 ): Label[] {
   const candidateLists = listCandidates({ requests, obstacles, drawing });
-  return placeInOrder(candidateLists, [...requests.keys()]).map(({ label }) => label);
+  return placeLabelsInOrder(candidateLists, [...requests.keys()]).map(({ label }) => label);
 }
 
 function getLayoutCost(layout: Candidate[]): number {
@@ -131,7 +131,7 @@ export function optimizeLabels(input: LayoutInput): Label[] {
   );
   let best = { layout: [] as Candidate[], cost: Infinity };
   for (const requestIndices of [...orders, ...pairs, ...pairs]) {
-    const layout = placeInOrder(candidateLists, requestIndices, best.layout);
+    const layout = placeLabelsInOrder(candidateLists, requestIndices, best.layout);
     const cost = getLayoutCost(layout);
     if (cost < best.cost - COST_TOLERANCE) best = { layout, cost };
   }

@@ -1,3 +1,4 @@
+import { capitalize } from '../formatting';
 import type { Placement } from './types';
 
 const FINGER_COUNTS_BY_CUN: Record<number, number> = { 1.5: 2, 3: 4, 6: 8 };
@@ -15,15 +16,12 @@ const FRACTIONS = [
 
 /** The largest difference from a simple fraction that reads as "just over" or "just under" it. */
 const FRACTION_TOLERANCE = 0.09;
+const FLOATING_POINT_TOLERANCE = 1e-6;
 
 /** A quantity as a short label for the picture and as words for a sentence. */
 interface Wording {
   label: string;
   words: string;
-}
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** A thumb is 1 cun wide, two fingers are 1.5 and four fingers are 3. */
@@ -46,10 +44,10 @@ function findFraction(ratio: number, tolerance: number): (typeof FRACTIONS)[numb
 
 /** Returns undefined unless `ratio` equals a simple fraction. */
 export function describeExactFraction(ratio: number): Wording | undefined {
-  return findFraction(ratio, 1e-6);
+  return findFraction(ratio, FLOATING_POINT_TOLERANCE);
 }
 
-/** Words `ratio` as a simple fraction, or relative to one: 5/12 is "just under halfway". */
+/** Formats `ratio` as a simple fraction, or relative to one: 5/12 is "just under halfway". */
 export function describeFraction(ratio: number): Wording | undefined {
   const exactFraction = describeExactFraction(ratio);
   if (exactFraction) return exactFraction;

@@ -73,15 +73,15 @@ export function traceSymmetricShape(halfPointList: string): string {
 }
 
 export function traceEllipse([x, y]: Point, radiusX: number, radiusY = radiusX): string {
-  const format = (unitX: number, unitY: number): string =>
+  const formatUnitPoint = (unitX: number, unitY: number): string =>
     formatPoint([x + unitX * radiusX, y + unitY * radiusY]);
   const handle = ARC_HANDLE_RATIO;
   return [
-    `M${format(1, 0)}`,
-    `C${format(1, handle)} ${format(handle, 1)} ${format(0, 1)}`,
-    `C${format(-handle, 1)} ${format(-1, handle)} ${format(-1, 0)}`,
-    `C${format(-1, -handle)} ${format(-handle, -1)} ${format(0, -1)}`,
-    `C${format(handle, -1)} ${format(1, -handle)} ${format(1, 0)}Z`,
+    `M${formatUnitPoint(1, 0)}`,
+    `C${formatUnitPoint(1, handle)} ${formatUnitPoint(handle, 1)} ${formatUnitPoint(0, 1)}`,
+    `C${formatUnitPoint(-handle, 1)} ${formatUnitPoint(-1, handle)} ${formatUnitPoint(-1, 0)}`,
+    `C${formatUnitPoint(-1, -handle)} ${formatUnitPoint(-handle, -1)} ${formatUnitPoint(0, -1)}`,
+    `C${formatUnitPoint(handle, -1)} ${formatUnitPoint(1, -handle)} ${formatUnitPoint(1, 0)}Z`,
   ].join('');
 }
 

@@ -1,4 +1,5 @@
-import { groupBy } from '../arrays';
+import { removeDuplicatesBy } from '../arrays';
+import { capitalize } from '../formatting';
 import {
   getDirection,
   getDistance,
@@ -8,12 +9,7 @@ import {
   type Transform,
 } from './geometry';
 import { wrapLabel } from './labels';
-import {
-  capitalize,
-  describeExactFraction,
-  describeFingerWidths,
-  describeFraction,
-} from './measurements';
+import { describeExactFraction, describeFingerWidths, describeFraction } from './measurements';
 import type { CunScale, Landmark, Placement, Point, Ruler } from './types';
 
 /** Above this length, stacked finger widths drift, so the ruler's label adds the fraction. */
@@ -80,7 +76,7 @@ function createPlacement(
 }
 
 /** Places a point that the standard defines by a landmark alone. `description` is a sentence. */
-export function placeAt(
+export function placePointAt(
   landmark: Landmark,
   description: string,
   options?: PlacementOptions,
@@ -89,7 +85,11 @@ export function placeAt(
 }
 
 /** Places a point `cun` from `scale.from`, on the line to `scale.to`. */
-export function placeAlong(scale: CunScale, cun: number, options?: PlacementOptions): Placement {
+export function placePointAlong(
+  scale: CunScale,
+  cun: number,
+  options?: PlacementOptions,
+): Placement {
   const { from, to } = scale;
   const dot = interpolate(from.position, to.position, cun / scale.cun);
   const isLong = cun > LONG_RULER_CUN;
@@ -105,7 +105,11 @@ export function placeAlong(scale: CunScale, cun: number, options?: PlacementOpti
 }
 
 /** Places a point by consecutive measured steps from `origin`, with one ruler for each. */
-export function placeFrom(origin: Landmark, steps: Step[], options?: PlacementOptions): Placement {
+export function placePointFrom(
+  origin: Landmark,
+  steps: Step[],
+  options?: PlacementOptions,
+): Placement {
   const rulers: Ruler[] = [];
   let position = origin.position;
   for (const { scale, cun, toward, wording } of steps) {
@@ -130,7 +134,7 @@ export function placeOneFingerFrom(
   step: Omit<Step, 'cun'>,
   options?: PlacementOptions,
 ): Placement {
-  const placement = placeFrom(origin, [{ ...step, cun: FINGER_WIDTH_CUN }], options);
+  const placement = placePointFrom(origin, [{ ...step, cun: FINGER_WIDTH_CUN }], options);
   const ruler = {
     ...placement.rulers[0],
     labelLines: ['1 finger'],
@@ -140,7 +144,7 @@ export function placeOneFingerFrom(
 }
 
 /** Places a point `part / whole` of the way between two landmarks. */
-export function placeBetween(
+export function placePointBetween(
   from: Landmark,
   to: Landmark,
   [part, whole]: readonly [number, number],
@@ -161,7 +165,7 @@ export function placeBetween(
 }
 
 /** Places `dotCount` dots that divide the line between two landmarks into equal parts. */
-export function placeEvenly(
+export function placeDotsEvenly(
   from: Landmark,
   to: Landmark,
   dotCount: number,
@@ -180,10 +184,6 @@ export function placeEvenly(
   return createPlacement(dots, [from, to], [ruler], options);
 }
 
-function keepFirstByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
-  return [...groupBy(items, getKey).values()].map(([first]) => first);
-}
-
 /** Joins the parts of a point with several dots. Repeated labels and rulers appear once. */
 export function combinePlacements(parts: Placement[], options?: PlacementOptions): Placement {
   const dots = parts.flatMap((part) => part.dots);
@@ -191,8 +191,8 @@ export function combinePlacements(parts: Placement[], options?: PlacementOptions
   const rulers = parts.flatMap((part) => part.rulers);
   return createPlacement(
     dots,
-    keepFirstByKey(landmarks, ({ label }) => label),
-    keepFirstByKey(rulers, ({ labelLines }) => labelLines.join()),
+    removeDuplicatesBy(landmarks, ({ label }) => label),
+    removeDuplicatesBy(rulers, ({ labelLines }) => labelLines.join()),
     options,
   );
 }

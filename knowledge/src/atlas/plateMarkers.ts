@@ -13,7 +13,7 @@ import type { Plate, Point } from './types';
 
 export const MARKER_RADIUS = 4;
 const LANDMARK_RADIUS = 1;
-const MAXIMUM_TAP_DISTANCE = 32;
+const MAX_TAP_DISTANCE = 32;
 
 export interface PlateMarker {
   acupointId: string;
@@ -63,5 +63,5 @@ export function findMarkerAt(markers: PlateMarker[], position: Point): PlateMark
       getDistanceToBox(position, label.box),
       ...dots.map((dot) => getDistance(position, dot)),
     );
-  return findNearest(markers, getMarkerDistance, MAXIMUM_TAP_DISTANCE);
+  return findNearest(markers, getMarkerDistance, MAX_TAP_DISTANCE);
 }

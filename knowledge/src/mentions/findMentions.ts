@@ -4,7 +4,8 @@ import { conditions } from '../library/conditions';
 import { oils, singleOils } from '../library/oils';
 import { memoize } from '../memoize';
 import type { ContentType } from '../taxonomy';
-import { createNameMatcher, removeOverlaps, type NameEntry } from './nameMatcher';
+import { removeOverlaps } from '../text/textRanges';
+import { createNameMatcher, type NameEntry } from './nameMatcher';
 import { isOilInContext } from './oilContext';
 import type { Mention } from './types';
 
@@ -13,7 +14,7 @@ const ABBREVIATION = /^[A-Z]{3,}/;
 const COMPLAINT_ALIAS =
   /(?:itis|osis|rrho?ea|[a-z]{4}ia|ism|[a-z]tension|aches?|rrhoids?|menopause)$|\b(?:pain|cramps?|infection|sickness|syndrome|disease|cough|bites|reflux|indigestion|vertigo|palsy|nightmares|hot fl[au]shes|head cold|frozen shoulder|tennis elbow|(?:blocked|stuffy) nose)$/;
 
-function toEntries(type: ContentType, id: string, names: string[]): NameEntry[] {
+function createEntries(type: ContentType, id: string, names: string[]): NameEntry[] {
   // A single Chinese character is usually part of another word.
   return names
     .filter((name) => name.length > 1)
@@ -25,24 +26,24 @@ function listLatinEntries(): NameEntry[] {
   return [...groupBy(singleOils.getAll(), ({ latinName }) => latinName).values()]
     .filter((group) => group.length === 1)
     .flat()
-    .flatMap(({ id, latinName }) => toEntries('oil', id, [latinName]));
+    .flatMap(({ id, latinName }) => createEntries('oil', id, [latinName]));
 }
 
 const getMatcher = memoize(() =>
   createNameMatcher([
-    ...oils.getAll().flatMap((oil) => toEntries('oil', oil.id, [oil.name, oil.chineseName])),
-    ...oils.getAll().flatMap(({ id, aliases }) => toEntries('oil', id, [id, ...aliases])),
+    ...oils.getAll().flatMap((oil) => createEntries('oil', oil.id, [oil.name, oil.chineseName])),
+    ...oils.getAll().flatMap(({ id, aliases }) => createEntries('oil', id, [id, ...aliases])),
     ...listLatinEntries(),
     ...conditions
       .getAll()
       .flatMap(({ id, name, medicalName, chineseName }) =>
-        toEntries('condition', id, [name, `${name}s`, id, medicalName, chineseName]),
+        createEntries('condition', id, [name, `${name}s`, id, medicalName, chineseName]),
       ),
     ...conditions.getAll().flatMap(({ id, aliases }) => {
       const safeAliases = aliases.filter(
         (alias) => ABBREVIATION.test(alias) || COMPLAINT_ALIAS.test(alias),
       );
-      return toEntries('condition', id, safeAliases);
+      return createEntries('condition', id, safeAliases);
     }),
   ]),
 );

@@ -10,14 +10,14 @@ const LITERAL_SENSE_AFTER =
   /^[ -](?:(?:attack|disease|failure|condition|problem|infection|stone|ulcer|cancer|rate|pressure|sugar|thinner|thinning|test|clot|vessel|cloth|towel|flannel|skin|hair)s?|or (?:kidney|liver|heart|lung) disease|in (?:the |your |their )?(?:stools?|urine|vomit|phlegm|poo|wee|semen))\b/;
 const LITERAL_SENSE_BEFORE = /\b(?:(?:cough|bring)(?:s|ing)? up|vomit(?:s|ing)?|pass(?:ing)?) $/;
 
-function toEntry(id: string, name: string): NameEntry {
+function createEntry(id: string, name: string): NameEntry {
   return { type: 'term', id, name, requiredPrefix: /^[A-Z]+/.exec(name)?.[0] };
 }
 
 const getMatcher = memoize(() =>
   createNameMatcher([
-    ...terms.getAll().map(({ id, name }) => toEntry(id, name)),
-    ...terms.getAll().flatMap(({ id, aliases }) => aliases.map((alias) => toEntry(id, alias))),
+    ...terms.getAll().map(({ id, name }) => createEntry(id, name)),
+    ...terms.getAll().flatMap(({ id, aliases }) => aliases.map((alias) => createEntry(id, alias))),
   ]),
 );
 

@@ -1,5 +1,6 @@
-import { foldText } from '../acupoints/foldText';
 import type { ContentReference } from '../taxonomy';
+import { foldCharacters } from '../text/foldCharacters';
+import { getSurroundingText, removeOverlaps } from '../text/textRanges';
 import type { Mention } from './types';
 
 export interface NameEntry extends ContentReference {
@@ -13,27 +14,16 @@ const TOKEN = /[a-z\d]+|[\u3400-\u9fff]/g;
 const NAME_SEPARATOR = /^(?: *|[-'’]| × ?)$/;
 const CONTEXT_LENGTH = 30;
 
-/** Sorts into text order; of overlapping spans, the leftmost and then the longest is kept. */
-export function removeOverlaps<Span extends { start: number; end: number }>(spans: Span[]): Span[] {
-  let previousEnd = 0;
-  return [...spans]
-    .sort((left, right) => left.start - right.start || right.end - left.end)
-    .filter(({ start, end }) => {
-      if (start < previousEnd) return false;
-      previousEnd = end;
-      return true;
-    });
-}
-
 /** Returns the folded text of `mention` and of its surroundings. */
 export function getContext(
   text: string,
-  { start, end }: Mention,
+  mention: Mention,
 ): { before: string; name: string; after: string } {
+  const { before, after } = getSurroundingText(text, mention, CONTEXT_LENGTH);
   return {
-    before: foldText(text.slice(Math.max(0, start - CONTEXT_LENGTH), start)),
-    name: foldText(text.slice(start, end)),
-    after: foldText(text.slice(end, end + CONTEXT_LENGTH)),
+    before: foldCharacters(before),
+    name: foldCharacters(text.slice(mention.start, mention.end)),
+    after: foldCharacters(after),
   };
 }
 
@@ -45,7 +35,7 @@ export function createNameMatcher(entries: readonly NameEntry[]): (text: string)
   const entriesByKey = new Map<string, NameEntry[]>();
   const keyPrefixes = new Set<string>();
   for (const entry of entries) {
-    const tokens = foldText(entry.name).match(TOKEN) ?? [];
+    const tokens = foldCharacters(entry.name).match(TOKEN) ?? [];
     tokens.forEach((_, index) => keyPrefixes.add(tokens.slice(0, index).join(' ')));
     for (const key of [tokens.join(' '), tokens.join('')]) {
       entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
@@ -53,7 +43,7 @@ export function createNameMatcher(entries: readonly NameEntry[]): (text: string)
   }
 
   return (text) => {
-    const foldedText = foldText(text);
+    const foldedText = foldCharacters(text);
     const mentions: Mention[] = [];
     let partialNames: { key: string; start: number }[] = [];
     let end = 0;

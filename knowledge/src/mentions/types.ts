@@ -1,7 +1,4 @@
 import type { ContentReference } from '../taxonomy';
+import type { TextRange } from '../text/textRanges';
 
-export type Mention = ContentReference & {
-  /** UTF-16 offsets into the original text; `end` is exclusive. */
-  start: number;
-  end: number;
-};
+export type Mention = ContentReference & TextRange;

@@ -8,6 +8,8 @@ export interface StatedAge {
 }
 
 const MAX_AGE_YEARS = 120;
+/** A decimal above this with no unit is a body temperature: "she is 38.5". */
+const MIN_TEMPERATURE_CELSIUS = 35;
 /** Keyed by the first letter of the unit. */
 const UNITS_PER_YEAR: Readonly<Record<string, number>> = { y: 1, m: 12, w: 52, d: 365 };
 
@@ -118,7 +120,7 @@ function matchAges(text: string, patterns: RegExp[], excludedSuffix: RegExp): nu
     const unitsPerYear = UNITS_PER_YEAR[unit.charAt(0)] ?? 1;
     const years = Number(amount) / unitsPerYear;
     const isGestation = unitsPerYear > 1 && ADULT_SUBJECT.test(phrase);
-    const isTemperature = !match[2] && years > 35 && !Number.isInteger(years);
+    const isTemperature = !match[2] && years > MIN_TEMPERATURE_CELSIUS && !Number.isInteger(years);
     const isExcluded =
       excludedSuffix.test(text.slice(match.index + phrase.length)) ||
       (/^(\d|age)/.test(phrase) && OTHER_SUBJECT_PREFIX.test(text.slice(0, match.index)));

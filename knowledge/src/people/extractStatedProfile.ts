@@ -1,5 +1,6 @@
 import { contentLoaders } from '../../content';
-import { sortDescending } from '../arrays';
+import { sortAscending } from '../arrays';
+import { formatCount } from '../formatting';
 import { memoize } from '../memoize';
 import type { Concept } from '../schemas/redFlag';
 import { CAUTIONS, type Caution } from '../taxonomy';
@@ -57,7 +58,7 @@ export function extractStatedProfile(message: string): StatedProfile {
   const text = message.replace(GESTATION_SHORTHAND, '$& pregnant').replace(CONTRACTED_IS, '$1 is');
   const { isAffirmed } = getCautionMatcher()(text);
   const cautions = CAUTIONS.filter((caution) => isAffirmed(caution));
-  const [youngest] = sortDescending(extractAges(text), ({ years }) => -years);
+  const [youngest] = sortAscending(extractAges(text), ({ years }) => years);
   if (!youngest) return { cautions };
   return { ageYears: youngest.years, ...(youngest.isAssumed && { isAgeAssumed: true }), cautions };
 }
@@ -68,8 +69,7 @@ function describePerson({ ageYears, isAgeAssumed }: StatedProfile): string {
   if (label) return label;
   for (const [unit, unitsPerYear] of AGE_UNITS) {
     const count = Math.round(ageYears * unitsPerYear);
-    if (count / unitsPerYear === ageYears)
-      return `someone aged ${count} ${unit}${count === 1 ? '' : 's'}`;
+    if (count / unitsPerYear === ageYears) return `someone aged ${formatCount(count, unit)}`;
   }
   return `someone aged ${ageYears} years`;
 }

@@ -3,7 +3,7 @@
 //   2 of a|b|c   at least two of the concepts
 //   !a|b         neither concept
 
-export interface Condition {
+export interface RuleCondition {
   conceptIds: string[];
   minCount: number;
   isNegated: boolean;
@@ -13,7 +13,7 @@ export function listConditionIds(condition: string): string[] {
   return condition.replace(/^(!|\d of )/, '').split('|');
 }
 
-export function parseRule(rule: string): Condition[] {
+export function parseRule(rule: string): RuleCondition[] {
   return rule.split(' + ').map((condition) => ({
     conceptIds: listConditionIds(condition),
     minCount: Number.parseInt(condition, 10) || 1,
@@ -22,7 +22,7 @@ export function parseRule(rule: string): Condition[] {
 }
 
 export function evaluateRule(
-  conditions: readonly Condition[],
+  conditions: readonly RuleCondition[],
   isPresent: (conceptId: string) => boolean,
 ): boolean {
   return conditions.every(({ conceptIds, minCount, isNegated }) => {

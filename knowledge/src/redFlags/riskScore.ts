@@ -2,13 +2,14 @@
 // describes. scripts/trainRedFlagWeights.ts fits the weights to the labelled test messages.
 
 import { contentLoaders } from '../../content';
+import { sumBy } from '../arrays';
 import { memoize } from '../memoize';
 import type { MessageReading } from './readMessage';
 
 /** The key of the intercept. No word or concept feature starts with this character. */
 export const BIAS_FEATURE = '*';
 
-/** In log-odds. A flag ends the interview, so the model must be clearly more sure than not. */
+/** In log-odds. A flag ends the interview, so the threshold is well above even odds. */
 const RISK_THRESHOLD = 1.2;
 /** Shorter inputs are search terms or unfinished sentences, which only the rules may flag. */
 const MIN_TOKEN_COUNT = 5;
@@ -30,7 +31,7 @@ export function computeRiskScore(
   features: readonly string[],
   weights: ReadonlyMap<string, number>,
 ): number {
-  const weightSum = features.reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
+  const weightSum = sumBy(features, (feature) => weights.get(feature) ?? 0);
   const scale = Math.min(1, TYPICAL_FEATURE_COUNT / features.length);
   return (weights.get(BIAS_FEATURE) ?? 0) + weightSum * scale;
 }

@@ -1,6 +1,6 @@
 import { memoize } from '../memoize';
 import { createTypoCorrector } from '../text/typoCorrector';
-import { getIndex } from './searchIndex';
+import { getSearchIndex } from './searchIndex';
 import { isCorrectable } from './words';
 
 const MIN_PHONETIC_WORD_LENGTH = 7;
@@ -16,13 +16,13 @@ function getPhoneticKey(word: string): string {
     .replace(/(.)\1+/g, '$1');
 }
 
-const getTypoCorrector = memoize(() => createTypoCorrector(getIndex().vocabulary));
+const getTypoCorrector = memoize(() => createTypoCorrector(getSearchIndex().vocabulary));
 
 function findPhoneticMatch(word: string): string | undefined {
   const key = getPhoneticKey(word);
   if (word.length < MIN_PHONETIC_WORD_LENGTH || key.length < MIN_PHONETIC_KEY_LENGTH)
     return undefined;
-  return getIndex().vocabulary.find(
+  return getSearchIndex().vocabulary.find(
     (candidate) => candidate[0] === word[0] && getPhoneticKey(candidate).startsWith(key),
   );
 }

@@ -1,4 +1,4 @@
-import { findDocuments, getIndex, type SearchDocument } from './searchIndex';
+import { findDocuments, getSearchIndex, type SearchDocument } from './searchIndex';
 import { isCorrectable } from './words';
 
 /** An exact name scores about 10, a close match from 0.7 to 1, and a loose match less. */
@@ -17,7 +17,7 @@ const MIN_LENGTHS_BY_EDIT_COUNT = [5, 7, 12];
 /** On a short prefix, this scan is much faster than MiniSearch's scored prefix search. */
 function scanNames(scoreKey: (key: string) => number): Match[] {
   const matches: Match[] = [];
-  for (const document of getIndex().documents) {
+  for (const document of getSearchIndex().documents) {
     for (const { key, weight } of document.names) {
       const score = weight * scoreKey(key);
       if (score > 0) matches.push({ document, score });

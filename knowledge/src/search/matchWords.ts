@@ -8,7 +8,7 @@ export interface QueryWord {
   /** The indexed stems that the word may stand for. */
   stems: Set<string>;
   quality: number;
-  /** What the word earns in each document when the name being scored lacks it. */
+  /** The score of the word in each document when the name being scored lacks it. */
   credits: Map<SearchDocument, number>;
 }
 
@@ -17,6 +17,8 @@ const CREDITS = { otherName: 0.7, details: 0.45 };
 const BASE_SCORE = 0.7;
 const NAME_COVERAGE_BONUS = 0.25;
 const UNKNOWN_WORD_WEIGHT = 0.15;
+/** Added to each document frequency, so that one rare word does not outweigh the rest. */
+const FREQUENCY_SMOOTHING = 8;
 const MIN_PREFIX_LENGTH = 3;
 /** Breaks ties in favour of the document with the words in more of its names. */
 const MEAN_SCORE_BONUS = 0.04;
@@ -24,14 +26,14 @@ const MEAN_SCORE_BONUS = 0.04;
 const AUDIENCE_STEM = /^(?:child|pregnan)/;
 const OTHER_AUDIENCE_FACTOR = 0.5;
 
-function findStem(stem: string, quality: number): QueryWord {
+function resolveStem(stem: string, quality: number): QueryWord {
   const credits = new Map<SearchDocument, number>();
   for (const { document } of findDocuments('details', stem)) credits.set(document, CREDITS.details);
   for (const { document } of findDocuments('words', stem)) credits.set(document, CREDITS.otherName);
   return { stems: new Set([stem]), quality, credits };
 }
 
-function findPrefix(prefix: string): QueryWord {
+function resolvePrefix(prefix: string): QueryWord {
   const credits = new Map<SearchDocument, number>();
   const nameResults = findDocuments('words', prefix, { prefix: true });
   for (const { document } of findDocuments('details', prefix, { prefix: true })) {
@@ -44,16 +46,19 @@ function findPrefix(prefix: string): QueryWord {
 
 /** Reads `word` as typed, else as unfinished if it is the last word, else as misspelt. */
 export function resolveWord(word: string, isLast: boolean): QueryWord {
-  const exactWord = findStem(getStem(word), QUALITY.exact);
+  const exactWord = resolveStem(getStem(word), QUALITY.exact);
   if (exactWord.credits.size > 0) return exactWord;
-  const completedWord = isLast && word.length >= MIN_PREFIX_LENGTH ? findPrefix(word) : undefined;
+  const completedWord =
+    isLast && word.length >= MIN_PREFIX_LENGTH ? resolvePrefix(word) : undefined;
   if (completedWord?.credits.size) return completedWord;
-  return findStem(getStem(correctWord(word)), QUALITY.corrected);
+  return resolveStem(getStem(correctWord(word)), QUALITY.corrected);
 }
 
 /** A word found in few documents says more than a common one such as "pain". */
 function getWeight({ credits }: QueryWord): number {
-  return credits.size === 0 ? UNKNOWN_WORD_WEIGHT : 1 / Math.log2(8 + credits.size);
+  return credits.size === 0
+    ? UNKNOWN_WORD_WEIGHT
+    : 1 / Math.log2(FREQUENCY_SMOOTHING + credits.size);
 }
 
 /** True if the document has every word, its names have most, or the query starts with its genus. */

@@ -26,13 +26,15 @@ export interface SearchRecord extends ContentReference {
 
 const MAX_PATTERN_COUNT = 8;
 const MAX_PROTOCOL_COUNT = 80;
+const BASE_POPULARITY = { free: 0.5, paid: 0.2 };
+const USAGE_WEIGHT = 0.5;
 
 /** The free items are the everyday ones. `usage` is capped at 1. */
 function getPopularity(isFree: boolean, usage: number): number {
-  return (isFree ? 0.5 : 0.2) + 0.5 * Math.min(1, usage);
+  return (isFree ? BASE_POPULARITY.free : BASE_POPULARITY.paid) + USAGE_WEIGHT * Math.min(1, usage);
 }
 
-function toOilRecord(oil: Oil, usage: number): SearchRecord {
+function createOilRecord(oil: Oil, usage: number): SearchRecord {
   return {
     type: 'oil',
     id: oil.id,
@@ -51,7 +53,7 @@ function toOilRecord(oil: Oil, usage: number): SearchRecord {
   };
 }
 
-function toConditionRecord(condition: Condition): SearchRecord {
+function createConditionRecord(condition: Condition): SearchRecord {
   const isForEveryone = !isPediatric(condition) && condition.assumedCautions.length === 0;
   const usage = condition.patterns.length / MAX_PATTERN_COUNT;
   return {
@@ -67,7 +69,7 @@ function toConditionRecord(condition: Condition): SearchRecord {
   };
 }
 
-function toAcupointRecord(acupoint: Acupoint, usage: number): SearchRecord {
+function createAcupointRecord(acupoint: Acupoint, usage: number): SearchRecord {
   return {
     type: 'acupoint',
     id: acupoint.id,
@@ -81,12 +83,12 @@ function toAcupointRecord(acupoint: Acupoint, usage: number): SearchRecord {
   };
 }
 
-function toTermRecord({ id, name, pinyin, chineseName, aliases }: Term): SearchRecord {
+function createTermRecord({ id, name, pinyin, chineseName, aliases }: Term): SearchRecord {
   const formalNames = chineseName ? [chineseName] : [];
   return { type: 'term', id, name, pinyin, formalNames, aliases, details: [], popularity: 0 };
 }
 
-function toArticleRecord({ id, title, topic, summary }: Article): SearchRecord {
+function createArticleRecord({ id, title, topic, summary }: Article): SearchRecord {
   return {
     type: 'article',
     id,
@@ -106,10 +108,10 @@ export function listSearchRecords(): SearchRecord[] {
   const getUsage = (id: string): number =>
     (protocolItems.get(id)?.length ?? 0) / MAX_PROTOCOL_COUNT;
   return [
-    ...conditions.getAll().map(toConditionRecord),
-    ...oils.getAll().map((oil) => toOilRecord(oil, getUsage(oil.id))),
-    ...acupoints.getAll().map((acupoint) => toAcupointRecord(acupoint, getUsage(acupoint.id))),
-    ...terms.getAll().map(toTermRecord),
-    ...articles.getAll().map(toArticleRecord),
+    ...conditions.getAll().map(createConditionRecord),
+    ...oils.getAll().map((oil) => createOilRecord(oil, getUsage(oil.id))),
+    ...acupoints.getAll().map((acupoint) => createAcupointRecord(acupoint, getUsage(acupoint.id))),
+    ...terms.getAll().map(createTermRecord),
+    ...articles.getAll().map(createArticleRecord),
   ];
 }

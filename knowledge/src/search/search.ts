@@ -1,4 +1,4 @@
-import { groupBy, sortDescending } from '../arrays';
+import { removeDuplicatesBy, sortByFrequency, sortDescending } from '../arrays';
 import { conditions } from '../library/conditions';
 import type { ContentReference, ContentType } from '../taxonomy';
 import { matchMisspeltNames, matchNames, type Match } from './matchNames';
@@ -43,8 +43,8 @@ function rankMatches(matches: Match[], query: string): Match[] {
   });
 }
 
-function groupReferences(references: ContentReference[]): ContentReference[][] {
-  return [...groupBy(references, ({ type, id }) => `${type}:${id}`).values()];
+function getReferenceKey({ type, id }: ContentReference): string {
+  return `${type}:${id}`;
 }
 
 /** If the best match is a condition, lists the oils and points of its protocols, most used first. */
@@ -57,7 +57,7 @@ function listProtocolItems([bestMatch]: Match[]): ContentReference[] {
       ...protocol.oilIds.map((id): ContentReference => ({ type: 'oil', id })),
       ...protocol.acupointIds.map((id): ContentReference => ({ type: 'acupoint', id })),
     ]);
-  return sortDescending(groupReferences(references), (group) => group.length).flat();
+  return sortByFrequency(references, getReferenceKey);
 }
 
 /**
@@ -76,7 +76,7 @@ export function search(text: string, type?: ContentType): ContentReference[] {
     ...matches.map(({ document }) => document.record),
     ...listProtocolItems(matches),
   ].filter((reference) => !type || reference.type === type);
-  return groupReferences(references)
+  return removeDuplicatesBy(references, getReferenceKey)
     .slice(0, MAX_RESULTS)
-    .map(([reference]) => ({ type: reference.type, id: reference.id }));
+    .map((reference) => ({ type: reference.type, id: reference.id }));
 }

@@ -69,7 +69,7 @@ function createDocument(
   };
 }
 
-export const getIndex = memoize(() => {
+export const getSearchIndex = memoize(() => {
   const stemsByWord = new Map<string, string>();
   const getCachedStem = (word: string): string => {
     const cachedStem = stemsByWord.get(word);
@@ -98,7 +98,7 @@ export function findDocuments(
   term: string,
   options: Pick<SearchOptions, 'prefix' | 'fuzzy'> = {},
 ): { document: SearchDocument; terms: string[] }[] {
-  const { documents, miniSearch } = getIndex();
+  const { documents, miniSearch } = getSearchIndex();
   return miniSearch.search(term, { ...options, fields: [field] }).map(({ id, terms }) => ({
     document: documents[id as number],
     terms: terms.map(decodeURIComponent),

@@ -33,6 +33,13 @@ const SEGMENT_DISTANCE = 3;
 const SENTENCE_DISTANCE = 4;
 /** Bounds the work on repetitive text. */
 const MAX_MENTION_COUNT = 6;
+/** In terms, from a word of ORDERED_WORDS to the next word of its phrase. */
+const MAX_MODIFIER_DISTANCE = 2;
+const MAX_PREPOSITION_DISTANCE = 4;
+/** Adjustments to a quality of 1 per content word. */
+const MATCHED_TERM_BONUS = 0.1;
+const SKIPPED_TERM_PENALTY = 0.6;
+const WORD_ORDER_BONUS = 0.05;
 
 function findNearestIndex(
   terms: readonly Term[],
@@ -67,12 +74,15 @@ function hasValidOrder(
     const [index, nextIndex] = [indexes[position], indexes[position + 1]];
     const isSameSegment = terms[index].segmentIndex === terms[nextIndex].segmentIndex;
     // "Sleeping is difficult" equals "difficulty sleeping".
-    if (stem === 'difficult' && isSameSegment) return Math.abs(nextIndex - index) <= 2;
+    if (stem === 'difficult' && isSameSegment)
+      return Math.abs(nextIndex - index) <= MAX_MODIFIER_DISTANCE;
     if (nextIndex < index) return false;
-    if (stem !== 'no') return nextIndex - index <= 4;
+    if (stem !== 'no') return nextIndex - index <= MAX_PREPOSITION_DISTANCE;
     // "No trouble sleeping" is not "no sleep".
     if (nextIndex > index + 1 && terms[index + 1].stem === 'difficult') return false;
-    return terms[nextIndex].isNegated || (isSameSegment && nextIndex - index <= 2);
+    return (
+      terms[nextIndex].isNegated || (isSameSegment && nextIndex - index <= MAX_MODIFIER_DISTANCE)
+    );
   });
 }
 
@@ -127,11 +137,14 @@ function createCandidate(
     return undefined;
   const isInOrder = sortedIndexes.every((index, position) => index === indexes[position]);
   const quality =
-    contentWordCount + 0.1 * indexes.length - 0.6 * skipped.length + (isInOrder ? 0.05 : 0);
+    contentWordCount +
+    MATCHED_TERM_BONUS * indexes.length -
+    SKIPPED_TERM_PENALTY * skipped.length +
+    (isInOrder ? WORD_ORDER_BONUS : 0);
   return { phrase, indexes, skipped, reach, quality };
 }
 
-/** Returns every place where the words of a phrase occur close together, in any order. */
+/** Returns every position where the words of a phrase occur close together, in any order. */
 export function findCandidates(terms: readonly Term[]): Candidate[] {
   const indexesByStem = groupBy([...terms.keys()], (index) => terms[index].stem);
   const candidates: Candidate[] = [];

@@ -5,7 +5,7 @@ import { memoize } from '../memoize';
 import type { Pattern } from '../schemas/condition';
 import { getEntailedIds, getExcludedIds, getSimilarIds } from './relations';
 
-/** The chance of each symptom, by id. */
+/** The probability of each symptom, by id. */
 type Rates = Map<string, number>;
 
 export interface PatternModel {
@@ -18,6 +18,7 @@ export interface PatternModel {
 const COMPLAINT_RATE = 0.6;
 const KEY_RATE = 0.7;
 const OTHER_RATE = 0.4;
+const SECONDARY_COMPLAINT_RATE = OTHER_RATE / 2;
 const TONGUE_RATE = 0.55;
 const BASE_RATE = 0.012;
 /** The shares of a rate that pass to a pattern from related signs and related patterns. */
@@ -27,6 +28,8 @@ const NEIGHBOUR_SHARE = 0.35;
 const THERMAL_SHARE = 0.15;
 const CONTRADICTION_FACTOR = 0.4;
 const NEIGHBOUR_COUNT = 14;
+/** Scales the weight of a neighbour with a different thermal nature. */
+const OTHER_THERMAL_FACTOR = 0.4;
 
 function raiseRate(rates: Rates, symptomId: string, rate: number): void {
   rates.set(symptomId, Math.max(rates.get(symptomId) ?? 0, rate));
@@ -83,7 +86,7 @@ const getModelLoaders = memoize(() => {
         listedRates: entry.listedRates,
         weight:
           (overlap ** 2 / entry.listedRates.size) *
-          (entry.pattern.thermal === pattern.thermal ? 1 : 0.4),
+          (entry.pattern.thermal === pattern.thermal ? 1 : OTHER_THERMAL_FACTOR),
       }));
     return getFrequencies(
       sortDescending(neighbours, ({ weight }) => weight).slice(0, NEIGHBOUR_COUNT),
@@ -114,7 +117,8 @@ const getModelLoaders = memoize(() => {
     // Every pattern of a condition has its complaint, so the complaint favours none of them.
     for (const id of getEntailedIds(pattern.condition.complaintSymptoms[0]))
       rates.set(id, COMPLAINT_RATE);
-    for (const id of pattern.condition.complaintSymptoms) raiseRate(rates, id, OTHER_RATE / 2);
+    for (const id of pattern.condition.complaintSymptoms)
+      raiseRate(rates, id, SECONDARY_COMPLAINT_RATE);
     return { listedRates, rates: Float32Array.from(rates.values()) };
   }
 

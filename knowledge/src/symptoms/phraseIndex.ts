@@ -1,10 +1,8 @@
-import { groupBy, sortDescending } from '../arrays';
+import { groupBy, removeDuplicatesBy, sortAscending } from '../arrays';
 import { symptoms } from '../library/symptoms';
 import { memoize } from '../memoize';
 import type { Symptom } from '../schemas/symptom';
-import { splitWords, type CorrectWord } from '../text/tokenizeText';
-import { createTypoCorrector } from '../text/typoCorrector';
-import { getSynonymSets, readTerms, STOP_WORDS } from './terms';
+import { readTerms } from './terms';
 
 export interface Phrase {
   symptom: Symptom;
@@ -32,14 +30,12 @@ const getPhraseTrie = memoize(() => {
     phrases.flatMap(({ stems }) => stems),
     (stem) => stem,
   );
+  const countUses = (stem: string): number => usesByStem.get(stem)?.length ?? 0;
   const root = createNode();
   // Synonyms reduce many phrases to the same stems.
-  for (const [phrase] of groupBy(phrases, ({ stems }) => stems.join(' ')).values()) {
+  for (const phrase of removeDuplicatesBy(phrases, ({ stems }) => stems.join(' '))) {
     let node = root;
-    for (const stem of sortDescending(
-      phrase.stems,
-      (value) => -(usesByStem.get(value)?.length ?? 0),
-    )) {
+    for (const stem of sortAscending(phrase.stems, countUses)) {
       const child = node.children.get(stem) ?? createNode();
       node.children.set(stem, child);
       node = child;
@@ -61,15 +57,3 @@ export function findPhrases(stems: ReadonlySet<string>): Phrase[] {
   for (const stem of stems) visitNode(children.get(stem), stem);
   return phrases;
 }
-
-export const getTypoCorrector = memoize((): CorrectWord => {
-  const vocabulary = splitWords(
-    [
-      ...symptoms.getAll().flatMap(({ phrases }) => phrases),
-      ...getSynonymSets().flatMap(({ variants }) => variants),
-    ].join(' '),
-  );
-  const knownWords = new Set([...vocabulary, ...STOP_WORDS]);
-  const correctWord = createTypoCorrector(vocabulary);
-  return (word) => (knownWords.has(word) ? word : correctWord(word));
-});

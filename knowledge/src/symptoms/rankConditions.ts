@@ -14,7 +14,7 @@ export interface RankedPattern {
 
 export interface RankedCondition {
   condition: Condition;
-  /** The chance that this is the main complaint. Sums to 1 over the ranking. */
+  /** The probability that this is the main complaint. Sums to 1 over the ranking. */
   probability: number;
   /** Most probable first. */
   patterns: RankedPattern[];

@@ -17,6 +17,7 @@ const VAGUE_AMOUNTS = new Map([
   ['many', 10],
 ]);
 const UNSTATED_AMOUNT = 3;
+const MAX_CELSIUS_READING = 50;
 const DAYS_PER_UNIT = new Map([
   ['hour', 1 / 24],
   ['day', 1],
@@ -41,6 +42,11 @@ function createClassifier(
 const classifyDuration = createClassifier(7, 'recent-onset', 90, 'long-standing');
 const classifyCycle = createClassifier(23, 'early-periods', 36, 'late-periods');
 const classifyCelsius = createClassifier(38.2, 'mild-fever', 38.6, 'high-fever');
+
+function convertToCelsius(degrees: number): number {
+  const isFahrenheit = degrees > MAX_CELSIUS_READING;
+  return isFahrenheit ? (degrees - 32) / 1.8 : degrees;
+}
 
 function countDays(amount: number, unit: string): number {
   return amount * (DAYS_PER_UNIT.get(unit) ?? 1);
@@ -72,7 +78,7 @@ const RULES: readonly QuantityRule[] = [
   {
     context: /fever|temp|°/,
     pattern: /\b(37\.[5-9]|(?:3[89]|4[01]|10[0-5])(?:\.\d)?)(?![\ds]| ?-?y)/,
-    getSymptomId: (degrees) => classifyCelsius(degrees > 50 ? (degrees - 32) / 1.8 : degrees),
+    getSymptomId: (degrees) => classifyCelsius(convertToCelsius(degrees)),
   },
 ];
 

@@ -1,11 +1,11 @@
-import { groupBy, sortDescending } from '../arrays';
+import { groupBy, sortAscending } from '../arrays';
 import { createWordSet } from '../text/wordSet';
 import { findCandidates, type Candidate } from './findCandidates';
 import type { Finding } from './findings';
-import { getTypoCorrector } from './phraseIndex';
 import { readQuantities } from './readQuantities';
 import { isDenied, selectMatches } from './selectMatches';
 import { readTerms, SENTENCE_BOUNDARY, type Term } from './terms';
+import { getTypoCorrector } from './typoCorrector';
 import { EMPHASIS_WORDS } from './wordClasses';
 
 const MAX_EMPHASIS_DISTANCE = 3;
@@ -45,7 +45,7 @@ function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
 export function readSymptoms(text: string): Finding[] {
   const terms = readTerms(text, getTypoCorrector());
   const matches = selectMatches(terms, findCandidates(terms));
-  const phraseFindings = sortDescending(matches, (match) => -getPosition(match)).flatMap((match) =>
+  const phraseFindings = sortAscending(matches, (match) => getPosition(match)).flatMap((match) =>
     createFindings(terms, match),
   );
   const quantityFindings = text.split(SENTENCE_BOUNDARY).flatMap((sentence, sentenceIndex) =>
@@ -55,9 +55,9 @@ export function readSymptoms(text: string): Finding[] {
       sentenceIndex,
     })),
   );
-  const findings = sortDescending(
+  const findings = sortAscending(
     [...phraseFindings, ...quantityFindings],
-    ({ sentenceIndex = 0 }) => -sentenceIndex,
+    ({ sentenceIndex = 0 }) => sentenceIndex,
   );
   return [...groupBy(findings, ({ symptomId }) => symptomId).values()].map(
     (mentions) =>

@@ -1,6 +1,7 @@
 import { groupBy } from '../arrays';
 import { conditions, isPediatric } from '../library/conditions';
 import { memoize } from '../memoize';
+import { ADULT_AGE_YEARS } from '../people/resolveProfile';
 import type { Condition } from '../schemas/condition';
 import { BACKGROUND_COMPLAINT_IDS, COMPLAINT_RULES, type ComplaintRule } from './complaintRules';
 import { getPresentIds, type Finding } from './findings';
@@ -19,9 +20,10 @@ const LATER_SENTENCE_PENALTY = 3.5;
 const SECONDARY_COMPLAINT_PENALTY = 0.5;
 const BACKGROUND_PENALTY = 3;
 const WRONG_AGE_PENALTY = 6;
+/** A symptom with no cue above this score does not penalise later mentions. */
+const MAX_BACKGROUND_SCORE = 1 - BACKGROUND_PENALTY;
 const MAX_PENALISED_MENTIONS = 2;
-const ADULT_AGE = 18;
-const PUBERTY_AGE = 10;
+const PUBERTY_AGE_YEARS = 10;
 
 const getCuesBySymptom = memoize(() => {
   const listedCues = conditions.getAll().flatMap((condition) =>
@@ -49,9 +51,9 @@ function isPossible(
   condition: Condition,
   { sex, ageYears, isAgeAssumed, cautions }: Subject,
 ): boolean {
-  if (isPediatric(condition)) return (ageYears ?? 0) < ADULT_AGE;
+  if (isPediatric(condition)) return (ageYears ?? 0) < ADULT_AGE_YEARS;
   if (!condition.sex) return true;
-  if (!isAgeAssumed && (ageYears ?? ADULT_AGE) < PUBERTY_AGE) return false;
+  if (!isAgeAssumed && (ageYears ?? ADULT_AGE_YEARS) < PUBERTY_AGE_YEARS) return false;
   return condition.sex === (cautions.includes('pregnancy') ? 'female' : (sex ?? condition.sex));
 }
 
@@ -87,7 +89,7 @@ export function scoreComplaints(
       const score = cue.score + prominence - (isWrongAge ? WRONG_AGE_PENALTY : 0);
       scores.set(cue.condition, Math.max(scores.get(cue.condition) ?? -Infinity, score));
     }
-    if (cues.some(({ score }) => score > -BACKGROUND_PENALTY + 1)) {
+    if (cues.some(({ score }) => score > MAX_BACKGROUND_SCORE)) {
       mentionCount += 1;
       firstSentenceIndex ??= sentenceIndex;
     }

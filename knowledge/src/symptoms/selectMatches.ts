@@ -4,10 +4,13 @@ import { REACHES, type Candidate } from './findCandidates';
 import type { Term } from './terms';
 import { LIGHT_WORDS, SHAREABLE_WORDS, SUBJECTS } from './wordClasses';
 
-/** "Relieved by heat" reports no heat, so these groups' matches keep their words to themselves. */
+/** "Relieved by heat" reports no heat, so these groups' matches reserve their words. */
 const CIRCUMSTANCE_GROUPS = createWordSet('better worse cause thirst');
 
 const MAX_CIRCUMSTANCE_GAP = 2;
+const CIRCUMSTANCE_BONUS = 0.7;
+/** Exceeds any quality, so that candidates are ordered by reach first. */
+const REACH_PENALTY = 100;
 
 /** These hold even inside a longer match: "dull headache", "diarrhoea after eating". */
 const NESTABLE_SYMPTOM_IDS = createWordSet(`headache diarrhoea constipation dizziness cough
@@ -30,8 +33,8 @@ function isClaimed(candidate: Candidate, { stem }: Term): boolean {
 function getPriority(candidate: Candidate): number {
   return (
     candidate.quality +
-    (isCircumstance(candidate) ? 0.7 : 0) -
-    100 * REACHES.indexOf(candidate.reach)
+    (isCircumstance(candidate) ? CIRCUMSTANCE_BONUS : 0) -
+    REACH_PENALTY * REACHES.indexOf(candidate.reach)
   );
 }
 

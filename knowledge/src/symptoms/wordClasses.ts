@@ -2,7 +2,7 @@ import { stemWord } from '../text/stemWord';
 import { createWordSet } from '../text/wordSet';
 
 /** The words are the terms of content/symptom-synonyms.json, not their variants. */
-export function createStemSet(words: string): Set<string> {
+function createStemSet(words: string): Set<string> {
   return new Set([...createWordSet(words)].map(stemWord));
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '../arrays';
 import type { Concept } from '../schemas/redFlag';
-import { listPhraseWords, type Term } from './parsePhrase';
+import { listPhraseWords, type PhraseTerm } from './parsePhrase';
 import { matchPhrase, NO_SPANS, type Span } from './matchPhrase';
 import {
   createIndexedPhrase,
@@ -60,7 +60,7 @@ export function createConceptMatcher(
     const numberSpans = tokenSpans.filter(({ token }) => isNumberToken(token));
     const spansByConcept = new Map<string, Span[]>();
 
-    function matchTerm(term: Term): readonly Span[] {
+    function matchTerm(term: PhraseTerm): readonly Span[] {
       if (!termFilter.hasHash(term.hash)) return NO_SPANS;
       if (term.type === 'number') {
         return numberSpans.filter(

@@ -1,4 +1,4 @@
-import type { Sequence, Slot, Term } from './parsePhrase';
+import type { Sequence, Slot, PhraseTerm } from './parsePhrase';
 import type { Token } from './tokenizeText';
 import { createWordSet } from './wordSet';
 
@@ -12,7 +12,7 @@ export interface Span {
   headIndexes?: number[];
 }
 
-type MatchTerm = (term: Term) => readonly Span[];
+type MatchTerm = (term: PhraseTerm) => readonly Span[];
 
 export const NO_SPANS: readonly Span[] = [];
 

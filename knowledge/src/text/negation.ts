@@ -8,6 +8,9 @@ export interface Negation {
 }
 
 const MAX_SCOPE_WORD_COUNT = 4;
+const COMPARISON_LOOKAHEAD_WORD_COUNT = 8;
+const LIST_LOOKAHEAD_WORD_COUNT = 15;
+const MAX_LIST_ITEM_WORD_COUNT = 3;
 
 const CUES = createWordSet('no not never without neither nor none denies deny zero');
 /** "will not wake" and "could not breathe" report an inability, like "cannot". */
@@ -30,18 +33,20 @@ function isCue(words: readonly string[], index: number): boolean {
   if (!CUES.has(words[index] ?? '')) return false;
   if (words[index] === 'not' && INABILITY_VERBS.has(words[index - 1] ?? '')) return false;
   // "never had pain like this" affirms the pain.
-  const followingText = words.slice(index + 1, index + 9).join(' ');
+  const followingText = words
+    .slice(index + 1, index + 1 + COMPARISON_LOOKAHEAD_WORD_COUNT)
+    .join(' ');
   return !/\b(like (this|it)|(this|so|as) (bad|severe|strong|ill))\b/.test(followingText);
 }
 
 /** True for the commas of "no fever, cough or rash", but not for that of "no fever, bad cough". */
 function isListComma(words: readonly string[], index: number): boolean {
   let itemWordCount = 0;
-  for (const word of words.slice(index + 1, index + 16)) {
+  for (const word of words.slice(index + 1, index + 1 + LIST_LOOKAHEAD_WORD_COUNT)) {
     if (LIST_CONJUNCTIONS.has(word)) return true;
     itemWordCount = word === ',' ? 0 : itemWordCount + 1;
     const isNewStatement = TERMINATORS.has(word) || CUES.has(word) || word === 'cannot';
-    if (isNewStatement || itemWordCount > 3) return false;
+    if (isNewStatement || itemWordCount > MAX_LIST_ITEM_WORD_COUNT) return false;
   }
   return false;
 }

@@ -46,7 +46,7 @@ const EXPANDABLE_WORD = new RegExp(`\\b(?:${Object.keys(EXPANSIONS).join('|')})\
 const PLAIN_TEXT = /^[\n -_a-~]*$/;
 
 /** Folds case, accents, full-width forms and typographic punctuation. Rewrites no word. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   if (PLAIN_TEXT.test(text)) return text.toLowerCase();
   return text
     .replace(/[‘’‛ʼ´`′]/g, "'")

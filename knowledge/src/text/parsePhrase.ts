@@ -10,14 +10,14 @@ import { memoize } from '../memoize';
 import { getTermKey, hashKey } from './termFilter';
 
 /** `hash` identifies the term's key in a TermFilter. */
-export type Term =
+export type PhraseTerm =
   | { type: 'word'; hash: number; stem: string; exactForm: string | undefined }
   | { type: 'concept'; hash: number; conceptId: string }
   | { type: 'number'; hash: number; min: number; max: number };
 
 export interface Slot {
   /** Each option is a run of adjacent terms. Parsed on first use, as most slots are never reached. */
-  getOptions: () => Term[][];
+  getOptions: () => PhraseTerm[][];
   isOptional: boolean;
   /** The number of unmatched words allowed before this slot. */
   maxGap: number;
@@ -34,7 +34,7 @@ export interface Sequence {
 const MAX_GAP_WORD_COUNT = 3;
 const MARKERS = ['~', '^', '$', '<'];
 
-function parseTerm(source: string): Term {
+function parseTerm(source: string): PhraseTerm {
   const exactForm = source.startsWith('=') ? source.slice(1) : undefined;
   const key = getTermKey(exactForm ?? source);
   const hash = hashKey(key);

@@ -1,6 +1,6 @@
 import { groupBy } from '../arrays';
-import { memoize } from '../memoize';
 import type { Concept } from '../schemas/redFlag';
+import { indexByInitial } from './indexByInitial';
 import { listOpeningTerms, listRequiredTerms, parsePhrase, type Sequence } from './parsePhrase';
 import { createTermFilter, getTermKey, hashKey, NUMBER_KEY, type TermFilter } from './termFilter';
 import type { Token } from './tokenizeText';
@@ -25,7 +25,7 @@ export interface PhraseCandidates {
 }
 
 export function isNumberToken({ word }: Token): boolean {
-  return word.charAt(0) <= '9';
+  return /^\d/.test(word);
 }
 
 export function createIndexedPhrase(conceptId: string, source: string): IndexedPhrase {
@@ -64,13 +64,12 @@ function indexOpeningTerms(
     }
   }
   // A stem keeps the initial of its word, so each initial is stemmed only when a text needs it.
-  const loadersByInitial = new Map(
-    [...groupBy(entries, ({ term }) => term[0])].map(([initial, group]) => [
-      initial,
-      memoize(() => groupBy(group, ({ term }) => getTermKey(term))),
-    ]),
+  const findGroup = indexByInitial(
+    entries,
+    ({ term }) => term,
+    (group) => groupBy(group, ({ term }) => getTermKey(term)),
   );
-  return (key) => loadersByInitial.get(key[0])?.().get(key);
+  return (key) => findGroup(key.charAt(0))?.get(key);
 }
 
 /** Creates a function that selects the few phrases of `concepts` worth matching against a text. */

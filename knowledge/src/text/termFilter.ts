@@ -8,6 +8,8 @@ export interface TermFilter {
 
 export const NUMBER_KEY = '#';
 const BIT_COUNT = 8192;
+const BITS_PER_BLOCK = 16;
+const HASH_MULTIPLIER = 31;
 
 /** Returns the stem of a word term, NUMBER_KEY for a range, or "@id" for a concept reference. */
 export function getTermKey(termSource: string): string {
@@ -18,18 +20,26 @@ export function getTermKey(termSource: string): string {
 export function hashKey(key: string): number {
   let hash = 0;
   for (let index = 0; index < key.length; index++) {
-    hash = (hash * 31 + key.charCodeAt(index)) % BIT_COUNT;
+    hash = (hash * HASH_MULTIPLIER + key.charCodeAt(index)) % BIT_COUNT;
   }
   return hash;
 }
 
+function getBlockIndex(hash: number): number {
+  return Math.floor(hash / BITS_PER_BLOCK);
+}
+
+function getBitMask(hash: number): number {
+  return 1 << (hash % BITS_PER_BLOCK);
+}
+
 export function createTermFilter(): TermFilter {
-  const blocks = new Array<number>(BIT_COUNT / 16).fill(0);
-  const hasHash = (hash: number): boolean => ((blocks[hash >> 4] ?? 0) & (1 << (hash & 15))) !== 0;
+  const blocks = new Array<number>(BIT_COUNT / BITS_PER_BLOCK).fill(0);
+  const hasHash = (hash: number): boolean => (blocks[getBlockIndex(hash)] & getBitMask(hash)) !== 0;
   return {
     add: (key) => {
       const hash = hashKey(key);
-      blocks[hash >> 4] = (blocks[hash >> 4] ?? 0) | (1 << (hash & 15));
+      blocks[getBlockIndex(hash)] |= getBitMask(hash);
     },
     hasHash,
   };

@@ -1,6 +1,6 @@
 import { contentLoaders } from '../../content';
-import { groupBy } from '../arrays';
 import { memoize } from '../memoize';
+import { indexByInitial } from './indexByInitial';
 import { areKeysAdjacent } from './keyboard';
 import { memoizeByWord } from './memoizeByWord';
 import { stemWord } from './stemWord';
@@ -12,6 +12,10 @@ interface WordGroup {
 }
 
 const MIN_WORD_LENGTH = 4;
+const MAX_LENGTH_DIFFERENCE = 2;
+const MIN_UNCHANGED_LETTER_COUNT = 2;
+/** Ranks an edit between stems below the same edit between whole words. */
+const STEM_MATCH_COST = 0.5;
 
 /** Most probable first. An edit that often yields another real word needs a longer typed word. */
 const EDITS = {
@@ -28,18 +32,13 @@ type Edit = (typeof EDITS)[keyof typeof EDITS];
 
 const SIMILAR_SOUNDS = /^([csz]+|[ckq]+|[gj]+|[dt]+)$/;
 
-/** Returns a lookup by initial letter. Each initial is stemmed on first use, to keep start-up short. */
-function indexByInitial(words: readonly string[]): (initial: string) => WordGroup | undefined {
-  const groupLoaders = new Map(
-    [...groupBy(words, (word) => word.charAt(0))].map(([initial, groupWords]) => [
-      initial,
-      memoize(() => {
-        const entries = groupWords.map((word) => ({ word, stem: stemWord(word) }));
-        return { entries, stems: new Set(entries.map(({ stem }) => stem)) };
-      }),
-    ]),
-  );
-  return (initial) => groupLoaders.get(initial)?.();
+function createWordGroup(words: readonly string[]): WordGroup {
+  const entries = words.map((word) => ({ word, stem: stemWord(word) }));
+  return { entries, stems: new Set(entries.map(({ stem }) => stem)) };
+}
+
+function indexWords(words: readonly string[]): (initial: string) => WordGroup | undefined {
+  return indexByInitial(words, (word) => word, createWordGroup);
 }
 
 /**
@@ -47,7 +46,7 @@ function indexByInitial(words: readonly string[]): (initial: string) => WordGrou
  * compared by stem, so one form covers its inflections. Add any real word that gets corrected.
  */
 const getOrdinaryWordIndex = memoize(() =>
-  indexByInitial((contentLoaders.ordinaryWords() as string[]).join(' ').split(' ')),
+  indexWords((contentLoaders.ordinaryWords() as string[]).join(' ').split(' ')),
 );
 
 function getConsonants(word: string): string {
@@ -55,7 +54,7 @@ function getConsonants(word: string): string {
 }
 
 function classifyEdit(typed: string, target: string): Edit | undefined {
-  if (Math.abs(typed.length - target.length) > 2) return undefined;
+  if (Math.abs(typed.length - target.length) > MAX_LENGTH_DIFFERENCE) return undefined;
   const sharedLength = Math.min(typed.length, target.length);
   let prefixLength = 0;
   while (prefixLength < sharedLength && typed[prefixLength] === target[prefixLength])
@@ -67,7 +66,7 @@ function classifyEdit(typed: string, target: string): Edit | undefined {
   ) {
     suffixLength++;
   }
-  if (prefixLength + suffixLength < 2) return undefined;
+  if (prefixLength + suffixLength < MIN_UNCHANGED_LETTER_COUNT) return undefined;
 
   const actual = typed.slice(prefixLength, typed.length - suffixLength);
   const expected = target.slice(prefixLength, target.length - suffixLength);
@@ -106,7 +105,7 @@ function getEditCost(typed: string, target: string): number {
  */
 export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord {
   const knownWords = new Set(vocabulary);
-  const findGroup = indexByInitial([...knownWords]);
+  const findGroup = indexWords([...knownWords]);
 
   const findClosestWord = memoizeByWord((word) => {
     if (!/^[a-z]+$/.test(word)) return word;
@@ -119,7 +118,10 @@ export function createTypoCorrector(vocabulary: readonly string[]): CorrectWord 
 
     let best = { word, cost: Infinity };
     for (const entry of group.entries) {
-      const cost = Math.min(getEditCost(word, entry.word), getEditCost(stem, entry.stem) + 0.5);
+      const cost = Math.min(
+        getEditCost(word, entry.word),
+        getEditCost(stem, entry.stem) + STEM_MATCH_COST,
+      );
       if (cost < best.cost) best = { word: entry.word, cost };
     }
     return best.word;

@@ -1,7 +1,8 @@
 import type { AiRequest, HistoryMessage } from '@fragrant-path/knowledge/api/contract';
 import { memoize } from '@fragrant-path/knowledge/memoize';
+import { getConversation, listUserTexts } from '../conversation';
 import type { ChatDraft } from '../model/rewordDraft';
-import { answerUnknown } from './answers/general';
+import { answerUnknown } from './answers/unknownQuestion';
 import { composeReply, getAnswerText, type Answer } from './composeReply';
 import { assumeFollowUp, resolveFollowUp, type Turn } from './reading/followUp';
 import { readPerson, type Person } from './reading/person';
@@ -45,9 +46,9 @@ function routeAsFollowUp(question: Question, getPreviousTurn?: () => Turn): Answ
 }
 
 /** Answers an Open Chat question from the library and the bibliography, by rules alone. */
-export function answerQuestion({ prompt, messages }: AiRequest): ChatDraft {
-  const conversation = expandBareAges([...messages, { role: 'user', text: prompt }]);
-  const userTexts = conversation.filter(({ role }) => role === 'user').map(({ text }) => text);
+export function answerQuestion(request: AiRequest): ChatDraft {
+  const conversation = expandBareAges(getConversation(request));
+  const userTexts = listUserTexts(conversation);
   const person = readPerson(userTexts);
 
   const answers: Answer[] = [];

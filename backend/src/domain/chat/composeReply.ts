@@ -1,6 +1,6 @@
 import type { Citation } from '@fragrant-path/knowledge/api/contract';
 import { MAX_ANSWER_LENGTH } from '@fragrant-path/knowledge/api/limits';
-import { groupBy, removeDuplicates } from '@fragrant-path/knowledge/arrays';
+import { removeDuplicates, removeDuplicatesBy } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { findProtectedSentences } from '../model/protectedSentences';
@@ -46,13 +46,14 @@ export function mergeAnswers(...candidates: (Answer | false | undefined)[]): Ans
 }
 
 function listParagraphs({ paragraphs }: Answer): Paragraph[] {
-  const present = paragraphs
+  const nonEmptyParagraphs = paragraphs
     .filter((paragraph): paragraph is Paragraph | string => !!paragraph)
     .map((paragraph) => (typeof paragraph === 'string' ? { text: paragraph } : paragraph));
-  const unique = [...groupBy(present, ({ text }) => text).values()].map(([first]) => first);
+  const uniqueParagraphs = removeDuplicatesBy(nonEmptyParagraphs, ({ text }) => text);
   // Two parts of a question may give the same warning, once alone and once inside a verdict.
-  return unique.filter(
-    ({ text }) => !unique.some((other) => other.text !== text && other.text.includes(text)),
+  return uniqueParagraphs.filter(
+    ({ text }) =>
+      !uniqueParagraphs.some((other) => other.text !== text && other.text.includes(text)),
   );
 }
 
@@ -80,10 +81,10 @@ function fitParagraphs(paragraphs: Paragraph[]): Paragraph[] {
 
 /** Keeps as many leading answers as fit with all their required paragraphs. */
 function mergeFittingAnswers(answers: readonly Answer[], overflowNote?: Answer): Answer {
-  const merged = mergeAnswers(...answers, overflowNote);
-  const required = listParagraphs(merged).filter(({ isOptional }) => !isOptional);
-  return answers.length === 1 || isWithinLimit(required)
-    ? merged
+  const mergedAnswer = mergeAnswers(...answers, overflowNote);
+  const requiredParagraphs = listParagraphs(mergedAnswer).filter(({ isOptional }) => !isOptional);
+  return answers.length === 1 || isWithinLimit(requiredParagraphs)
+    ? mergedAnswer
     : mergeFittingAnswers(answers.slice(0, -1), { paragraphs: [OVERFLOW_NOTE] });
 }
 
@@ -109,13 +110,14 @@ export function composeReply(answers: readonly Answer[]): ChatDraft {
   // A reply has one source label, and a literature reply cites nothing but papers.
   const isLiterature =
     paperCitations.length > 0 || (answer.isLiterature && recordCitations.length === 0);
-  const citationsByRef = groupBy(isLiterature ? paperCitations : recordCitations, ({ ref }) => ref);
+  const uniqueCitations = removeDuplicatesBy(
+    isLiterature ? paperCitations : recordCitations,
+    ({ ref }) => ref,
+  );
   return {
     text,
     sourceType: isLiterature ? 'literature' : 'kb',
-    citations: [...citationsByRef.values()]
-      .map(([first]) => first)
-      .slice(0, isLiterature ? undefined : MAX_CITATION_COUNT),
+    citations: isLiterature ? uniqueCitations : uniqueCitations.slice(0, MAX_CITATION_COUNT),
     acupointCodes: listAcupointCodes(text),
     isModelWritten: false,
     ...(patternId && { patternId }),

@@ -2,6 +2,7 @@ import { answerAcupointChoice, answerNamedAcupoints } from './answers/acupoints'
 import { answerArticle, answerFromPassages } from './answers/articles';
 import { answerComplaint, answerOilForComplaint } from './answers/complaint';
 import { answerComplaintDetail, answerSuggestionReasons } from './answers/complaintDetails';
+import { answerConstitution } from './answers/constitution';
 import { answerDilution } from './answers/dilution';
 import {
   answerMethod,
@@ -17,12 +18,7 @@ import { answerOilFacts, answerOilProfile } from './answers/oilFacts';
 import { answerComparison, answerPairing, answerSubstitute } from './answers/oilRelations';
 import { answerOilSafety } from './answers/oilSafety';
 import { answerPainSelection } from './answers/painSelection';
-import {
-  answerConstitution,
-  answerDefinition,
-  answerPatternName,
-  answerTerms,
-} from './answers/theory';
+import { answerDefinition, answerPatternName, answerTerms } from './answers/theory';
 import {
   answerNearestComplaint,
   answerSigns,

@@ -34,6 +34,16 @@ export function formatNumber(value: number): string {
   return String(Number(value < 0.1 ? value.toPrecision(2) : value.toFixed(2)));
 }
 
+export function formatSchedule({
+  frequency,
+  duration,
+}: {
+  frequency: string;
+  duration: string;
+}): string {
+  return `How often: ${uncapitalize(frequency)}. For how long: ${uncapitalize(duration)}.`;
+}
+
 export function getCopula(subjects: readonly unknown[]): string {
   return subjects.length === 1 ? 'is' : 'are';
 }

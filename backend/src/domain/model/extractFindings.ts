@@ -5,6 +5,7 @@ import { symptoms } from '@fragrant-path/knowledge/library/symptoms';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { z } from 'zod';
 import type { ModelClient } from '../../clients/model';
+import { getConversation } from '../conversation';
 
 const findingSchema = z.object({ symptomId: z.string(), isPresent: z.boolean() });
 export type ModelFinding = z.infer<typeof findingSchema>;
@@ -29,8 +30,8 @@ interface Statement {
 }
 
 /** Returns what the user typed. Selected chips are omitted, since the engine reads them exactly. */
-function getTypedStatements({ prompt, messages }: AiRequest): Statement[] {
-  const conversation: HistoryMessage[] = [...messages, { role: 'user', text: prompt }];
+function getTypedStatements(request: AiRequest): Statement[] {
+  const conversation = getConversation(request);
   return conversation.flatMap((message, index) => {
     if (message.role !== 'user') return [];
     const previous: HistoryMessage | undefined = conversation[index - 1];

@@ -3,6 +3,7 @@ import { MAX_ANSWER_LENGTH } from '@fragrant-path/knowledge/api/limits';
 import { z } from 'zod';
 import type { ModelClient } from '../../clients/model';
 import type { LogEvent } from '../../log';
+import { getConversation } from '../conversation';
 import { ALLOWED_WORDS } from './allowedWords';
 import { findProtectedSentences } from './protectedSentences';
 import { findRewordingViolation } from './rewordingGuard';
@@ -24,7 +25,7 @@ const INSTRUCTIONS = [
 
 /** Returns `draft` with its rewordable passage replaced, or unchanged if the model's is unusable. */
 export async function rewordDraft(
-  { prompt, messages }: AiRequest,
+  request: AiRequest,
   { rewordableText, ...draft }: ChatDraft,
   model: ModelClient,
   logEvent: LogEvent,
@@ -35,7 +36,7 @@ export async function rewordDraft(
   const output = await model.requestJson({
     instructions: INSTRUCTIONS,
     input: {
-      conversation: [...messages, { role: 'user', text: prompt }],
+      conversation: getConversation(request),
       answer: draft.text,
       draft: rewordableText,
       protectedSentences: findProtectedSentences(rewordableText),

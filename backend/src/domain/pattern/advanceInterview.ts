@@ -6,6 +6,7 @@ import {
   UNSURE_CHOICE,
 } from '@fragrant-path/knowledge/api/limits';
 import { symptoms } from '@fragrant-path/knowledge/library/symptoms';
+import type { Finding } from '@fragrant-path/knowledge/symptoms/findings';
 import { askForComplaint } from './askForComplaint';
 import type { Question } from './chips';
 import { chooseQuestion } from './chooseQuestion';
@@ -33,9 +34,9 @@ function findNextQuestion(
 /** Returns the next question of a Find My Pattern interview, or its result. Keeps no state. */
 export function advanceInterview(
   request: AiRequest,
-  modelFindings?: { symptomId: string; isPresent: boolean }[],
+  modelFindings: readonly Finding[] = [],
 ): AiReply {
-  const transcript = readTranscript(request, modelFindings ?? []);
+  const transcript = readTranscript(request, modelFindings);
   const hypotheses = rankHypotheses(transcript);
   const conclusion = drawConclusion(hypotheses, transcript);
   const question = findNextQuestion(hypotheses, transcript, conclusion);

@@ -1,4 +1,9 @@
-import { removeDuplicates, sortDescending, sumBy } from '@fragrant-path/knowledge/arrays';
+import {
+  removeDuplicates,
+  sortAscending,
+  sortDescending,
+  sumBy,
+} from '@fragrant-path/knowledge/arrays';
 import { symptomGroups, symptoms } from '@fragrant-path/knowledge/library/symptoms';
 import {
   getPatternModel,
@@ -22,23 +27,26 @@ interface Chip {
   gain: number;
 }
 
-interface Contender {
+interface WeightedModel {
   model: PatternModel;
-  /** Sums to 1 over the contenders. */
+  /** Sums to 1 over the weighted models. */
   weight: number;
 }
 
 const MAX_HYPOTHESIS_COUNT = 12;
-/** Below 1, this keeps the leader's rivals in view when choosing what to ask. */
+/** Below 1, so that less probable hypotheses still influence the choice of question. */
 const FLATTENING_EXPONENT = 0.6;
 /** A question on one topic reads better, so a mixed one must be this much more informative. */
 const MIXED_QUESTION_DISCOUNT = 0.7;
 
 /** Approximates the information in an answer by the share of its variance that the pattern explains. */
-function getGain(contenders: readonly Contender[], symptomIndex: number): number {
+function estimateInformationGain(
+  weightedModels: readonly WeightedModel[],
+  symptomIndex: number,
+): number {
   let mean = 0;
   let meanSquare = 0;
-  for (const { model, weight } of contenders) {
+  for (const { model, weight } of weightedModels) {
     mean += weight * model.rates[symptomIndex];
     meanSquare += weight * model.rates[symptomIndex] ** 2;
   }
@@ -47,22 +55,26 @@ function getGain(contenders: readonly Contender[], symptomIndex: number): number
 
 /** Ranks the open symptoms by how well an answer would separate the leading patterns. */
 function rankChips(hypotheses: readonly Hypothesis[], transcript: Transcript): Chip[] {
-  const leaders = hypotheses.slice(0, MAX_HYPOTHESIS_COUNT);
-  const totalWeight = sumBy(leaders, ({ probability }) => probability ** FLATTENING_EXPONENT);
-  const contenders = leaders.map(({ pattern, probability }) => ({
+  const topHypotheses = hypotheses.slice(0, MAX_HYPOTHESIS_COUNT);
+  const totalWeight = sumBy(topHypotheses, ({ probability }) => probability ** FLATTENING_EXPONENT);
+  const weightedModels = topHypotheses.map(({ pattern, probability }) => ({
     model: getPatternModel(pattern),
     weight: probability ** FLATTENING_EXPONENT / totalWeight,
   }));
   const listedIds = new Set<string>();
-  for (const { model } of contenders) model.listedRates.forEach((_, id) => listedIds.add(id));
+  for (const { model } of weightedModels) model.listedRates.forEach((_, id) => listedIds.add(id));
   const isOpen = createOpenSymptomFilter(transcript);
   const suitsSubject = createSubjectFilter(transcript.subject, hypotheses[0].condition);
   const chips = [...listedIds]
     .filter(isOpen)
     .map(symptoms.getById)
     .filter(suitsSubject)
-    .map(({ id, group }) => ({ id, group, gain: getGain(contenders, getSymptomIndex(id)) }));
-  return chips.sort((left, right) => right.gain - left.gain);
+    .map(({ id, group }) => ({
+      id,
+      group,
+      gain: estimateInformationGain(weightedModels, getSymptomIndex(id)),
+    }));
+  return sortDescending(chips, ({ gain }) => gain);
 }
 
 /** Returns the question that best separates `hypotheses`, or undefined when none is left. */
@@ -106,8 +118,6 @@ export function chooseQuestion(
   const groupOrder = chips.map(({ group }) => group);
   return {
     text,
-    symptomIds: sortDescending(chips, ({ group }) => -groupOrder.indexOf(group)).map(
-      ({ id }) => id,
-    ),
+    symptomIds: sortAscending(chips, ({ group }) => groupOrder.indexOf(group)).map(({ id }) => id),
   };
 }

@@ -38,7 +38,7 @@ const NO_COMPLAINT_TEXT =
 const NO_MATCH_TEXT =
   'There aren’t enough signs to choose one pattern. Compare the patterns in this body system, or start again with more detail.';
 
-function listSigns(
+export function listSigns(
   { condition, pattern }: Hypothesis,
   { statedFindings, unselectedFindings }: Transcript,
 ): Required<Pick<AiReply, 'supportingSymptomIds' | 'conflictingSymptomIds' | 'absentSymptomIds'>> {

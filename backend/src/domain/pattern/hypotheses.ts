@@ -6,7 +6,7 @@ import type { Transcript } from './readTranscript';
 export interface Hypothesis {
   condition: Condition;
   pattern: Pattern;
-  /** The chance that both the condition and the pattern are right. */
+  /** The probability that both the condition and the pattern are right. */
   probability: number;
 }
 

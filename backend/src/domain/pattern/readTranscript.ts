@@ -1,4 +1,4 @@
-import type { AiRequest, HistoryMessage } from '@fragrant-path/knowledge/api/contract';
+import type { AiRequest } from '@fragrant-path/knowledge/api/contract';
 import { NONE_CHOICE, UNSURE_CHOICE } from '@fragrant-path/knowledge/api/limits';
 import { symptoms } from '@fragrant-path/knowledge/library/symptoms';
 import { memoize } from '@fragrant-path/knowledge/memoize';
@@ -8,6 +8,7 @@ import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { getExcludedIds, getSimilarIds } from '@fragrant-path/knowledge/symptoms/relations';
 import { scoreComplaints } from '@fragrant-path/knowledge/symptoms/scoreComplaints';
 import { SENTENCE_BOUNDARY } from '@fragrant-path/knowledge/symptoms/terms';
+import { getConversation } from '../conversation';
 
 export interface Transcript {
   /** What the person typed or selected, in order of mention. */
@@ -79,11 +80,8 @@ function recordFinding(findings: Map<string, Finding>, finding: Finding): void {
 }
 
 /** Rebuilds the interview's state from the request. `modelFindings` only fill the reader's gaps. */
-export function readTranscript(
-  { prompt, messages }: AiRequest,
-  modelFindings: readonly Finding[],
-): Transcript {
-  const conversation: HistoryMessage[] = [...messages, { role: 'user', text: prompt }];
+export function readTranscript(request: AiRequest, modelFindings: readonly Finding[]): Transcript {
+  const conversation = getConversation(request);
   const turns = conversation.flatMap(({ role, text }, index) => {
     const choices = conversation[index - 1]?.choices ?? [];
     return role === 'user'
@@ -124,7 +122,7 @@ export function readTranscript(
 
   const statedFindings = [...findings.values()];
   const presentIds = getPresentIds(statedFindings);
-  const questions = messages.filter(({ role }) => role === 'assistant');
+  const questions = request.messages.filter(({ role }) => role === 'assistant');
   return {
     statedFindings,
     unselectedFindings: turns

@@ -1,12 +1,13 @@
+import { sortByFrequency } from '@fragrant-path/knowledge/arrays';
 import { formatAcupointName } from '@fragrant-path/knowledge/formatting';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
 import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
 import { markOptional, type ParagraphInput } from '../composeReply';
 import { canShowRecipe, hasCaution } from '../reading/person';
-import { type Question } from '../reading/question';
+import type { Question } from '../reading/question';
 import { formatMeridian, formatOils, joinSentences, uncapitalize } from '../wording';
-import { listSuitableOils, sortByFrequency } from './remedy';
+import { listSuitableOils } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
 const MAX_OIL_COUNT = 3;
@@ -31,13 +32,13 @@ function describeSchool({ school, channel }: Acupoint): string {
   return channel === 'extra' ? 'an extra point' : `${formatMeridian(channel)} channel`;
 }
 
-export function describeInFull(acupoint: Acupoint, { has }: Question): ParagraphInput[] {
+export function describeAcupoint(acupoint: Acupoint, { has }: Question): ParagraphInput[] {
   const name = `${formatAcupointName(acupoint)} (${acupoint.chineseName}, “${acupoint.englishName}”, ${describeSchool(acupoint)})`;
   const finding = `To find it, ${uncapitalize(joinSentences(...acupoint.findingSteps))}`;
   const cautions = joinSentences(...acupoint.cautions);
   const allCautions = joinSentences(
     acupoint.avoid.includes('pregnancy') &&
-      !cautions.includes('regnan') &&
+      !/pregnan/i.test(cautions) &&
       'Do not press it in pregnancy.',
     cautions,
   );
@@ -72,7 +73,7 @@ export function explainCun(points: readonly Acupoint[]): ParagraphInput {
   );
 }
 
-export function describeBriefly(acupoint: Acupoint, detail?: string | false): ParagraphInput {
+export function summarizeAcupoint(acupoint: Acupoint, detail?: string | false): ParagraphInput {
   return markOptional(
     joinSentences(
       `${formatAcupointName(acupoint)}: ${uncapitalize(acupoint.location)}`,

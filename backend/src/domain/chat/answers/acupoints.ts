@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { MIN_AGE_YEARS } from '@fragrant-path/knowledge/recipes/limits';
@@ -20,14 +21,14 @@ import {
   uncapitalize,
 } from '../wording';
 import {
-  describeBriefly,
-  describeInFull,
+  summarizeAcupoint,
+  describeAcupoint,
   describeOilsForPoint,
   describePressureCautions,
   describeUses,
   explainCun,
 } from './acupointDescriptions';
-import { warnOfOils } from './oilSafety';
+import { describeOilWarnings } from './oilWarnings';
 import { getAcupressureProfile, listDoctorAdvice, listSharedAcupoints } from './remedy';
 
 const MAX_ACUPOINT_COUNT = 4;
@@ -49,9 +50,9 @@ function listDongPoints(condition: Condition): Acupoint[] {
   return acupoints.getAll().filter((point) => point.school === 'dong' && isUsedForCondition(point));
 }
 
-function suggestForComplaint(
+function suggestPointsForComplaint(
   question: Question,
-  excluded: readonly Acupoint[] = [],
+  excludedPoints: readonly Acupoint[] = [],
 ): Answer | undefined {
   const complaint = question.getComplaint();
   if (!complaint) return undefined;
@@ -77,9 +78,9 @@ function suggestForComplaint(
   const points = (
     dongPoints.length > 0
       ? dongPoints
-      : [...new Set([...askedPoints, ...bestPoints, ...usualPoints])]
+      : removeDuplicates([...askedPoints, ...bestPoints, ...usualPoints])
   )
-    .filter((point) => !excluded.includes(point))
+    .filter((point) => !excludedPoints.includes(point))
     .slice(0, MAX_ACUPOINT_COUNT);
   if (points.length === 0) return undefined;
   const [doctorAdvice, medicineNote] = listDoctorAdvice(condition, question.person);
@@ -90,7 +91,7 @@ function suggestForComplaint(
         PRESSING_ADVICE,
         describePressureCautions({ ...question, person: { ...question.person, profile } }),
       ),
-      ...points.map((point) => describeBriefly(point)),
+      ...points.map((point) => summarizeAcupoint(point)),
       dongPoints.length > 0 &&
         'Dong’s points are usually pressed on the side opposite the pain, while you gently move the sore area.',
       explainCun(points),
@@ -102,37 +103,38 @@ function suggestForComplaint(
 }
 
 export function answerNamedAcupoints(question: Question): Answer | undefined {
-  const { acupoints: named, oils, person, has } = question;
-  if (named.length === 0) return undefined;
+  const { acupoints: namedPoints, oils, person, has } = question;
+  if (namedPoints.length === 0) return undefined;
   const profile = getAcupressureProfile(question, question.getComplaint()?.condition);
   if (profile.ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;
-  const otherPoints = has('substitute') && suggestForComplaint(question, named);
+  const otherPoints = has('substitute') && suggestPointsForComplaint(question, namedPoints);
   if (otherPoints) return otherPoints;
 
-  const suitable = named.filter((point) => isSuitable(point, profile));
-  const unsuitable = named.filter((point) => !suitable.includes(point));
+  const suitablePoints = namedPoints.filter((point) => isSuitable(point, profile));
+  const unsuitablePoints = namedPoints.filter((point) => !suitablePoints.includes(point));
   const reason = findExclusionReason(
-    { avoid: [...new Set(unsuitable.flatMap(({ avoid }) => avoid))] },
+    { avoid: removeDuplicates(unsuitablePoints.flatMap(({ avoid }) => avoid)) },
     profile,
   );
   const isYesNo = isYesNoQuestion(question);
   const circumstances = describeCircumstances(person);
   const verdict = joinSentences(
-    reason && suitable.length === 0 && isYesNo && 'No.',
-    reason && `${formatAcupoints(unsuitable)} ${getCopula(unsuitable)} ${uncapitalize(reason)}`,
+    reason && suitablePoints.length === 0 && isYesNo && 'No.',
+    reason &&
+      `${formatAcupoints(unsuitablePoints)} ${getCopula(unsuitablePoints)} ${uncapitalize(reason)}`,
     reason &&
       profile.cautions.includes('pregnancy') &&
       'Tradition holds that firm pressure there may encourage labour, so avoid it at every stage. If you have pressed it already, simply stop, and tell your midwife if you are worried.',
-    suitable.length > 0 &&
+    suitablePoints.length > 0 &&
       isYesNo &&
       circumstances &&
-      `${formatAcupoints(suitable)} ${getCopula(suitable)} not ruled out ${circumstances}.`,
+      `${formatAcupoints(suitablePoints)} ${getCopula(suitablePoints)} not ruled out ${circumstances}.`,
   );
   const descriptions =
-    suitable.length === 1
-      ? describeInFull(suitable[0], question)
-      : suitable.map((point) =>
-          describeBriefly(
+    suitablePoints.length === 1
+      ? describeAcupoint(suitablePoints[0], question)
+      : suitablePoints.map((point) =>
+          summarizeAcupoint(
             point,
             has('pressing') || has('frequency')
               ? point.howToPress
@@ -143,25 +145,27 @@ export function answerNamedAcupoints(question: Question): Answer | undefined {
     {
       paragraphs: [
         verdict,
-        unsuitable.length === 0 &&
+        unsuitablePoints.length === 0 &&
           TOPIC_ANSWERS.find((topic) => topic.isAboutPoints && has(topic))?.paragraphs[0],
         has('comparison') &&
           !question.isAboutSuggestions &&
-          (named.length === 1
-            ? `Books abbreviate and spell points differently, and I read that as one and the same point, ${formatAcupoints(named)}.`
-            : `${formatAcupoints(named)} are listed as different points.`),
-        has('oil-word') && suitable.length > 0 && describeOilsForPoint(suitable[0], question),
-        ...unsuitable.map(({ code, location }) =>
+          (namedPoints.length === 1
+            ? `Books abbreviate and spell points differently, and I read that as one and the same point, ${formatAcupoints(namedPoints)}.`
+            : `${formatAcupoints(namedPoints)} are listed as different points.`),
+        has('oil-word') &&
+          suitablePoints.length > 0 &&
+          describeOilsForPoint(suitablePoints[0], question),
+        ...unsuitablePoints.map(({ code, location }) =>
           markOptional(`So that you can avoid it, ${code} is ${uncapitalize(location)}`),
         ),
         ...descriptions,
-        explainCun(named),
-        suitable.length > 0 && describePressureCautions(question),
-        warnOfOils(oils, person),
+        explainCun(namedPoints),
+        suitablePoints.length > 0 && describePressureCautions(question),
+        describeOilWarnings(oils, person),
       ],
-      citations: citeRecords('acupoint', named),
+      citations: citeRecords('acupoint', namedPoints),
     },
-    suitable.length === 0 && suggestForComplaint(question),
+    suitablePoints.length === 0 && suggestPointsForComplaint(question),
   );
 }
 
@@ -186,12 +190,12 @@ function describeChannel(question: Question): Answer | undefined {
 }
 
 /** For "points for Liver qi stagnation": the points that the patterns of that name share. */
-function suggestForTerm(question: Question): Answer | undefined {
+function suggestPointsForTerm(question: Question): Answer | undefined {
   for (const term of question.getTerms()) {
-    const named = patterns
+    const namedPatterns = patterns
       .getAll()
       .filter(({ name }) => name.toLowerCase().includes(term.name.toLowerCase()));
-    const points = listSharedAcupoints(named, getAcupressureProfile(question)).slice(
+    const points = listSharedAcupoints(namedPatterns, getAcupressureProfile(question)).slice(
       0,
       MAX_ACUPOINT_COUNT,
     );
@@ -203,7 +207,7 @@ function suggestForTerm(question: Question): Answer | undefined {
           PRESSING_ADVICE,
           describePressureCautions(question),
         ),
-        ...points.map((point) => describeBriefly(point)),
+        ...points.map((point) => summarizeAcupoint(point)),
       ],
       citations: [...citeRecords('term', [term]), ...citeRecords('acupoint', points)],
     };
@@ -254,8 +258,8 @@ export function answerAcupointChoice(question: Question): Answer | undefined {
   if (getAcupressureProfile(question).ageYears < MIN_AGE_YEARS) return INFANT_ANSWER;
   return (
     describeChannel(question) ??
-    suggestForComplaint(question) ??
-    suggestForTerm(question) ??
+    suggestPointsForComplaint(question) ??
+    suggestPointsForTerm(question) ??
     describeAcupressure(question)
   );
 }

@@ -37,17 +37,21 @@ export function listSharedActionIds([first, ...others]: readonly Oil[]): string[
     .filter((id) => others.every(({ effects }) => effects.some(({ actionId }) => actionId === id)));
 }
 
-export function listSubstitutes(oil: Oil, person: Person, excluded: readonly Oil[] = []): Oil[] {
+export function listSubstitutes(
+  oil: Oil,
+  person: Person,
+  excludedOils: readonly Oil[] = [],
+): Oil[] {
   const original = oil.kind === 'single' ? oil : singleOils.getById(oil.ingredients[0].oilId);
-  const closest = removeDuplicates([
+  const closestOils = removeDuplicates([
     ...findRelative(original, person),
     ...findSubstitutes(original, person.profile),
   ])
-    .filter((substitute) => !excluded.includes(substitute) && canSuggestOil(substitute, person))
+    .filter((substitute) => !excludedOils.includes(substitute) && canSuggestOil(substitute, person))
     .slice(0, 2 * MAX_ALTERNATIVE_COUNT);
   // For a child or anyone with a caution, gentleness matters more than closeness.
-  const ranked = describeCircumstances(person)
-    ? sortDescending(closest, ({ avoid, free }) => 2 * Number(free) - avoid.length)
-    : closest;
-  return ranked.slice(0, MAX_ALTERNATIVE_COUNT);
+  const rankedOils = describeCircumstances(person)
+    ? sortDescending(closestOils, ({ avoid, free }) => 2 * Number(free) - avoid.length)
+    : closestOils;
+  return rankedOils.slice(0, MAX_ALTERNATIVE_COUNT);
 }

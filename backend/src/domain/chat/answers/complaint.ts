@@ -1,4 +1,4 @@
-import { sortDescending } from '@fragrant-path/knowledge/arrays';
+import { sortByFrequency, sortDescending } from '@fragrant-path/knowledge/arrays';
 import { capitalize } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getIngredients } from '@fragrant-path/knowledge/recipes/ingredients';
@@ -30,12 +30,12 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
+import { assessOils } from './oilSafety';
 import {
-  assessOils,
   describeExclusions,
   describeHealthConflicts,
-  listRestrictions,
-} from './oilSafety';
+  describeGroupRestrictions,
+} from './oilWarnings';
 import {
   addAssumedCautions,
   buildRemedy,
@@ -45,12 +45,12 @@ import {
   listDoctorAdvice,
   listSharedAcupoints,
   listSuitableOils,
-  sortByFrequency,
   summarizeRemedy,
 } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
 const MAX_OTHER_PATTERN_COUNT = 2;
+const MAX_OTHER_PATTERN_OIL_COUNT = 2;
 const MAX_USUAL_OIL_COUNT = 3;
 const MAX_ACUPOINT_COUNT = 4;
 
@@ -83,7 +83,7 @@ function describeLeftOutOils({ leftOut }: Plan, { profile }: Person): string | f
 
 function describeOtherPatterns({ condition, patterns }: Complaint, person: Person): string {
   const descriptions = patterns.slice(1, 1 + MAX_OTHER_PATTERN_COUNT).map((pattern) => {
-    const oils = listSuitableOils(pattern, person).slice(0, 2);
+    const oils = listSuitableOils(pattern, person).slice(0, MAX_OTHER_PATTERN_OIL_COUNT);
     return `${pattern.name} (${formatKeySigns(pattern, condition)}) ${oils.length > 0 ? `calls for ${formatOils(oils)}` : 'is another possibility'}.`;
   });
   return joinSentences(
@@ -215,7 +215,7 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
   if (question.person.ageGroup === 'infant') return describeComplaint(complaint, question);
 
   const person = addAssumedCautions(question.person, condition);
-  const usable = oils.filter((oil) => canSuggestOil(oil, person));
+  const usableOils = oils.filter((oil) => canSuggestOil(oil, person));
   if (!oils.some((oil) => isSuitable(oil, person.profile))) {
     const remedy = summarizeRemedy(complaint, { ...question, person });
     return mergeAnswers(assessOils({ ...question, person }, !remedy), remedy, {
@@ -229,17 +229,18 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
   );
   const [match] = patterns.flatMap((pattern) =>
     getIngredients(pattern.protocol)
-      .filter(({ oil }) => usable.includes(oil))
+      .filter(({ oil }) => usableOils.includes(oil))
       .map((ingredient) => ({ ...ingredient, pattern })),
   );
   const name = uncapitalize(condition.name);
   const citations = citeRecords('oil', oils);
   if (!match) {
     const mismatch =
-      usable.length > 0 &&
+      usableOils.length > 0 &&
       joinSentences(
-        `${capitalize(formatOils(usable))} ${getCopula(usable)} not in this guide’s recipes for ${name}.`,
-        usable.length === 1 && `Its profile reads: “${getFirstSentence(usable[0].summary)}”`,
+        `${capitalize(formatOils(usableOils))} ${getCopula(usableOils)} not in this guide’s recipes for ${name}.`,
+        usableOils.length === 1 &&
+          `Its profile reads: “${getFirstSentence(usableOils[0].summary)}”`,
       );
     return mergeAnswers(
       { paragraphs: [verdict, mismatch], citations },
@@ -255,7 +256,7 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
         (asksPermission &&
           describeCircumstances(person) &&
           person.ageGroup !== 'toddler' &&
-          `Yes, with care: ${formatOils(usable)} can be used ${describeCircumstances(person)}, well diluted.`),
+          `Yes, with care: ${formatOils(usableOils)} can be used ${describeCircumstances(person)}, well diluted.`),
       `${oil.name} is traditionally used for ${name}, when the pattern is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}). ${reason}`,
       markOptional(
         has('closed-question') &&
@@ -267,7 +268,7 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
         describeSkinLimit([oil], { ...question, person }),
         healthWarning,
       ),
-      markOptional(listRestrictions([oil], person) || describeScreening(person)),
+      markOptional(describeGroupRestrictions([oil], person) || describeScreening(person)),
       ...listDoctorAdvice(condition, question.person),
       askForAge(person),
     ],

@@ -5,8 +5,8 @@ import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { citeRecords } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { askForAge, canShowRecipe, canSuggestOil } from '../reading/person';
-import { type Question } from '../reading/question';
-import { formatOil, joinSentences, uncapitalize } from '../wording';
+import type { Question } from '../reading/question';
+import { formatOil, formatSchedule, joinSentences, uncapitalize } from '../wording';
 import { addAssumedCautions, buildRemedy } from './remedy';
 
 function describeWhenToSeeDoctor(condition: Condition): Answer {
@@ -56,7 +56,7 @@ export function answerComplaintDetail(question: Question): Answer | undefined {
     ({ oilId, dropCount }) =>
       `${formatCount(dropCount, 'drop')} of ${formatOil(singleOils.getById(oilId))}`,
   );
-  const schedule = `How often: ${uncapitalize(plan.frequency)}. For how long: ${uncapitalize(plan.duration)}.`;
+  const schedule = formatSchedule(plan);
   return {
     paragraphs: [
       has('frequency') && schedule,

@@ -17,17 +17,13 @@ import { askForAge, canShowRecipe, describeCircumstances, hasCaution } from '../
 import type { Quantities } from '../reading/quantities';
 import type { Question } from '../reading/question';
 import { formatNumber, formatOil, formatOils, joinSentences } from '../wording';
+import { assessOils, MAX_DETAILED_OIL_COUNT } from './oilSafety';
+import { describeHealthConflicts, describeGroupRestrictions } from './oilWarnings';
 import {
-  assessOils,
-  describeHealthConflicts,
-  listRestrictions,
-  MAX_DETAILED_OIL_COUNT,
-} from './oilSafety';
-import {
-  describeInDrops,
+  formatDilutionAsDrops,
   EVERYDAY_DILUTION_PCT,
   getSkinLimit,
-  warnOfSunlight,
+  describeSunWarning,
   type SkinLimit,
 } from './skinLimit';
 
@@ -54,7 +50,7 @@ function describeBottles(dilutionPct: number): string {
   const amounts = BOTTLE_SIZES_ML.filter((ml) => countDrops(dilutionPct, ml) > 0).map(
     (ml) => `${formatDrops(dilutionPct, ml)} in ${formatMl(ml)}`,
   );
-  return `A ${formatPct(dilutionPct)} dilution is ${amounts.length > 0 ? `${formatList(amounts, 'or')} of carrier oil` : describeInDrops(dilutionPct)}.`;
+  return `A ${formatPct(dilutionPct)} dilution is ${amounts.length > 0 ? `${formatList(amounts, 'or')} of carrier oil` : formatDilutionAsDrops(dilutionPct)}.`;
 }
 
 function describeMixture(dropCount: number, carrierMl: number, limit: SkinLimit): string {
@@ -123,7 +119,7 @@ function distributeDrops({ oils, quantities, text }: Question): Quantities {
   };
 }
 
-function warnOfExcessOils(
+function describeExcessOils(
   oils: readonly Oil[],
   { carrierMl, dropCounts }: Quantities,
 ): string | false {
@@ -175,12 +171,12 @@ export function answerDilution(question: Question): Answer | undefined {
       isConversion &&
         `${formatMl(carrierMl)} of essential oil is about ${formatDrops(100, carrierMl)}, though droppers vary. Far fewer go into a blend.`,
       joinSentences(
-        warnOfExcessOils(oils, quantities),
+        describeExcessOils(oils, quantities),
         describeArithmetic(isConversion && carrierMl <= 1 ? {} : quantities, limit),
         describeOwnLimits(question, limit),
-        warnOfSunlight(oils),
+        describeSunWarning(oils),
       ),
-      joinSentences(describeHealthConflicts(oils, person), listRestrictions(oils, person)),
+      joinSentences(describeHealthConflicts(oils, person), describeGroupRestrictions(oils, person)),
       person.ageGroup === 'child' && person.stated.isAgeAssumed && GROUP_ADVICE.child,
       markOptional(
         joinSentences(

@@ -1,24 +1,24 @@
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { findExclusionReason, isSuitable } from '@fragrant-path/knowledge/recipes/screening';
-import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { citeRecords, citeRefs } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
 import { GROUP_ADVICE, METHOD_ANSWERS, REFUSALS, SMALL_TALK, TOPIC_ANSWERS } from '../content';
 import { isBackgroundCondition } from '../reading/complaint';
-import { askForAge, canShowRecipe, canSuggestOil, describeCircumstances } from '../reading/person';
+import { askForAge, canShowRecipe, canSuggestOil } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
 import type { GeneralAnswer } from '../schemas';
 import { joinSentences, uncapitalize } from '../wording';
-import { listOilsFor } from './groupSafety';
+import { describeOilsForPerson } from './groupSafety';
 import { answerOilChoice } from './oilChoice';
-import { assessOils, describeExclusions, listRestrictions, warnOfOils } from './oilSafety';
+import { assessOils } from './oilSafety';
+import { describeExclusions, describeGroupRestrictions, describeOilWarnings } from './oilWarnings';
 import { summarizeRemedy } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
 const MAX_REFUSAL_COUNT = 2;
 const MAX_NAME_COUNT = 10;
 
-function toAnswer({
+function buildGeneralAnswer({
   paragraphs: [lead, ...details],
   safetyTopicId,
   refs = [],
@@ -34,7 +34,7 @@ function toAnswer({
 }
 
 /** Returns what a general answer needs adding for the question's oils, complaint and person. */
-function personalize(entries: readonly GeneralAnswer[], question: Question): Answer {
+function buildPersonalAdvice(entries: readonly GeneralAnswer[], question: Question): Answer {
   const { oils, person } = question;
   const complaint =
     entries.every(({ allowsRemedy }) => allowsRemedy) && !question.isAboutSuggestions
@@ -47,10 +47,11 @@ function personalize(entries: readonly GeneralAnswer[], question: Question): Ans
   return mergeAnswers(
     {
       paragraphs: [
-        warnOfOils(oils, person),
+        describeOilWarnings(oils, person),
         joinSentences(
           showsLimit && describeSkinLimit(oils, question),
-          (showsLimit || METHOD_ANSWERS.includes(entries[0])) && listRestrictions(oils, person),
+          (showsLimit || METHOD_ANSWERS.includes(entries[0])) &&
+            describeGroupRestrictions(oils, person),
         ),
       ],
       citations: citeRecords('oil', oils),
@@ -96,7 +97,7 @@ function findRestrictionAnswer(
 export function answerRefusal(question: Question): Answer | undefined {
   const refusals = REFUSALS.filter(question.has).slice(0, MAX_REFUSAL_COUNT);
   if (refusals.length === 0) return undefined;
-  return mergeAnswers(...refusals.map(toAnswer), personalize(refusals, question));
+  return mergeAnswers(...refusals.map(buildGeneralAnswer), buildPersonalAdvice(refusals, question));
 }
 
 /** Answers a question about a way of using oils, such as a bath or a diffuser. */
@@ -130,12 +131,12 @@ export function answerMethod(question: Question): Answer | undefined {
         index === 0 ? GROUP_ADVICE[caution] : markOptional(GROUP_ADVICE[caution]),
       ),
     },
-    toAnswer(method),
-    personalize([method], question),
+    buildGeneralAnswer(method),
+    buildPersonalAdvice([method], question),
     has('oil-list') &&
       oils.length === 0 &&
       !question.getComplaint() &&
-      (answerOilChoice(question) ?? listOilsFor(person)),
+      (answerOilChoice(question) ?? describeOilsForPerson(person)),
     { paragraphs: [askForAge(person)] },
   );
 }
@@ -155,67 +156,14 @@ export function answerTopic(question: Question): Answer | undefined {
     topic &&
     (findRestrictionAnswer(topic, question) ??
       mergeAnswers(
-        toAnswer(topic),
-        personalize([topic], question),
-        topic.listsOils && canShowRecipe(question.person) && listOilsFor(question.person),
+        buildGeneralAnswer(topic),
+        buildPersonalAdvice([topic], question),
+        topic.listsOils && canShowRecipe(question.person) && describeOilsForPerson(question.person),
       ))
   );
 }
 
 export function answerSmallTalk({ has }: Question): Answer | undefined {
   const entry = SMALL_TALK.find(has);
-  return entry && toAnswer(entry);
-}
-
-/** The reply to a question that no rule answers. */
-export function answerUnknown({ has, person, text }: Question): Answer {
-  if (has('needs-examination') && (has('body-part') || readSymptoms(text).length > 0)) {
-    return {
-      paragraphs: [
-        'That needs a doctor to look at it, so I have no oil or point to suggest. Go today if it is sudden, severe or getting worse.',
-      ],
-    };
-  }
-  if (
-    !has('oil-word') &&
-    (has('body-part') || readSymptoms(text).filter(({ isPresent }) => isPresent).length > 1)
-  ) {
-    return {
-      paragraphs: [
-        'I can’t tell from that what the main complaint is. Tell me where the trouble is and how it feels, or let Find My Pattern ask you. If it is new, severe or getting worse, see a doctor.',
-      ],
-    };
-  }
-  if (!has('unlisted-oil') && (has('anaphor') || has('substitute') || has('more'))) {
-    return {
-      paragraphs: [
-        'I’m not sure which one you mean. Tell me the oil, point or complaint by name, and who it is for.',
-      ],
-    };
-  }
-  if (
-    !has('oil-word') &&
-    !has('generic') &&
-    !has('health') &&
-    !has('theory') &&
-    !has('acupoints')
-  ) {
-    return {
-      paragraphs: [
-        'I can’t help with that one. I only know about essential oils, acupressure points and Traditional Chinese Medicine. Try naming an oil, a point or a complaint, as in “What helps a stiff neck?”',
-      ],
-    };
-  }
-  return {
-    paragraphs: [
-      'I don’t know. This guide to essential oils, acupressure and Chinese medicine has no record of that, and I found no source on it among the papers I can cite, so I won’t guess.',
-      has('unlisted-oil')
-        ? 'Without its limits I can’t say that an oil is safe. If it has another name, or a Latin name on the label, try me with that, or ask a pharmacist.'
-        : 'For a health problem, a doctor or pharmacist is the person to ask. If there is a particular symptom, such as poor sleep or aching joints, describe it and I’ll look again.',
-      describeCircumstances(person) &&
-        has('unlisted-oil') &&
-        'Until you know, leave it out. Ready-made blends often contain oils that do not suit children, pregnancy or pets.',
-    ],
-    isLiterature: true,
-  };
+  return entry && buildGeneralAnswer(entry);
 }

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import { isSuitable } from '@fragrant-path/knowledge/recipes/screening';
@@ -17,7 +18,7 @@ import {
 import { getPatient, type Question } from '../reading/question';
 import { formatOils, joinSentences } from '../wording';
 import { listEverydayOils } from './alternatives';
-import { warnOfOils } from './oilSafety';
+import { describeOilWarnings } from './oilWarnings';
 
 const RELEVANT_INTENTS: readonly Intent[] = [
   'oil-word',
@@ -54,18 +55,18 @@ function listGroupAdvice(person: Person): string[] {
 }
 
 /** Lists familiar oils that the person must avoid, and some that they can use. */
-export function listOilsFor(person: Person): Answer {
+export function describeOilsForPerson(person: Person): Answer {
   const isScreened = describeCircumstances(person) !== '' || person.getHealthTopics().length === 0;
   const familiarOils = [
     ...singleOils.getAll().filter(({ free }) => free),
     ...HOUSEHOLD_OIL_IDS.map(singleOils.getById),
   ];
-  const avoided = [...new Set(familiarOils)].filter(
+  const avoidedOils = removeDuplicates(familiarOils).filter(
     (oil) =>
       !isSuitable({ ...oil, hazardous: false }, person.profile) ||
       findHealthPrecautions(oil, person).length > 0,
   );
-  const suggested =
+  const suggestedOils =
     isScreened || hasSensitiveSkin(person)
       ? listEverydayOils(person).slice(0, MAX_SUGGESTED_OIL_COUNT)
       : [];
@@ -74,20 +75,20 @@ export function listOilsFor(person: Person): Answer {
     : 'Oils that can be used, well diluted,';
   return {
     paragraphs: [
-      avoided.length > 0 &&
-        `${isScreened ? 'Oils to avoid' : 'Oils with a relevant caution on record'} include ${formatOils(avoided)}. There are others, so ask me about any oil by name.`,
-      suggested.length > 0 && `${suggestionLead} include ${formatOils(suggested)}.`,
+      avoidedOils.length > 0 &&
+        `${isScreened ? 'Oils to avoid' : 'Oils with a relevant caution on record'} include ${formatOils(avoidedOils)}. There are others, so ask me about any oil by name.`,
+      suggestedOils.length > 0 && `${suggestionLead} include ${formatOils(suggestedOils)}.`,
     ],
-    citations: citeRecords('oil', suggested),
+    citations: citeRecords('oil', suggestedOils),
   };
 }
 
-function describeSafetyFor(person: Person): Answer | undefined {
+function describeSafetyForPerson(person: Person): Answer | undefined {
   const citations = citeRefs('article:mixing-a-blend');
   if (person.ageGroup === 'infant') return { paragraphs: [GROUP_ADVICE.infant], citations };
   const [advice, ...moreAdvice] = listGroupAdvice(person);
   if (!advice) return undefined;
-  return mergeAnswers({ paragraphs: [advice], citations }, listOilsFor(person), {
+  return mergeAnswers({ paragraphs: [advice], citations }, describeOilsForPerson(person), {
     paragraphs: [...moreAdvice.map(markOptional), askForAge(person)],
   });
 }
@@ -99,7 +100,7 @@ export function answerGroupSafety({ has, person, getComplaint }: Question): Answ
   const condition = getComplaint()?.condition;
   if (condition && !isBackgroundCondition(condition)) return undefined;
   if (has('unlisted-oil')) return undefined;
-  const answer = describeSafetyFor(person);
+  const answer = describeSafetyForPerson(person);
   if (answer || !isAboutOils) return answer;
   return {
     paragraphs: [
@@ -113,12 +114,12 @@ export function answerGroupSafety({ has, person, getComplaint }: Question): Answ
 
 /** Answers a message that says who the oils are for, and names no complaint that the library has. */
 export function answerStatedPerson({ person, has }: Question): Answer | undefined {
-  if (person.ageGroup === 'infant' && has('child')) return describeSafetyFor(person);
+  if (person.ageGroup === 'infant' && has('child')) return describeSafetyForPerson(person);
   if (has('unlisted-oil') && person.ageGroup !== 'infant') return undefined;
   const isRelevant = RELEVANT_INTENTS.some(has) || (has('self-description') && !has('request'));
   return (has('background') || (person.getHealthTopics().length > 0 && !has('stated-purpose'))) &&
     isRelevant
-    ? describeSafetyFor(person)
+    ? describeSafetyForPerson(person)
     : undefined;
 }
 
@@ -130,7 +131,7 @@ export function answerIllChild(question: Question): Answer | undefined {
   if (person.ageGroup === 'infant')
     return { paragraphs: [GROUP_ADVICE.infant, GROUP_ADVICE['unwell-infant']] };
   return {
-    paragraphs: [GROUP_ADVICE['unwell-child'], warnOfOils(oils, person)],
+    paragraphs: [GROUP_ADVICE['unwell-child'], describeOilWarnings(oils, person)],
     citations: citeRecords('oil', oils),
   };
 }

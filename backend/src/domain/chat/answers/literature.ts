@@ -16,7 +16,7 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
-import { warnOfOils } from './oilSafety';
+import { describeOilWarnings } from './oilWarnings';
 import { addAssumedCautions } from './remedy';
 import { isSceptical, MAX_PAPER_COUNT, selectPapers, type PaperQuery } from './selectPapers';
 
@@ -31,7 +31,11 @@ const KIND_LABELS: Record<Paper['kind'], string> = {
 
 const NO_DONG_STUDY = 'None of the papers I can cite tests Dong’s (Tung’s) points as such.';
 
-/** The first two papers are always kept, and selectPapers puts both sides of the evidence there. */
+/** The leading papers are always kept, and selectPapers puts both sides of the evidence there. */
+const REQUIRED_PAPER_COUNT = 2;
+const MAX_RECORD_NAME_COUNT = 3;
+const MAX_SUBJECT_COUNT = 2;
+
 function describePaper(
   { finding, kind, year, title, ref, isSecondHand }: Paper,
   index: number,
@@ -41,7 +45,7 @@ function describePaper(
     .join(', ');
   return {
     text: `${finding.slice(0, -1)} (${source}).`,
-    isOptional: index >= 2,
+    isOptional: index >= REQUIRED_PAPER_COUNT,
     citations: [{ title, ref, ...(year && { year }) }],
   };
 }
@@ -65,9 +69,9 @@ function summarizeOutcomes(papers: readonly Paper[]): string {
 }
 
 /** Studies use oils and points that this person must not, so the answer says which. */
-function warnOfStudiedRecords(papers: readonly Paper[], question: Question): string {
+function describeStudyWarnings(papers: readonly Paper[], question: Question): string {
   const condition = question.getComplaint()?.condition;
-  const person = condition ? addAssumedCautions(question.person, condition) : question.person;
+  const person = addAssumedCautions(question.person, condition);
   if (person.ageGroup === 'infant') return getFirstSentence(GROUP_ADVICE.infant);
   const studiedOils = papers
     .filter(({ outcome }) => outcome !== 'harm')
@@ -77,7 +81,7 @@ function warnOfStudiedRecords(papers: readonly Paper[], question: Question): str
     ...papers.flatMap(({ acupointIds }) => acupointIds.map(acupoints.getById)),
   ]).filter((point) => !isSuitable(point, person.profile));
   return joinSentences(
-    warnOfOils(removeDuplicates([...question.oils, ...studiedOils]), person),
+    describeOilWarnings(removeDuplicates([...question.oils, ...studiedOils]), person),
     forbiddenPoints.length > 0 &&
       hasCaution(person, 'pregnancy') &&
       `Do not press ${formatAcupoints(forbiddenPoints)} in pregnancy.`,
@@ -101,11 +105,11 @@ function describeLiterature(question: Question): Answer | undefined {
   const subjects = topics.filter(
     ({ kind }) => kind === 'outside' || (kind === 'subject' && !condition && !isOutside),
   );
-  const named = isAboutSuggestions && condition ? { oils: [], acupoints: [] } : question;
+  const namedRecords = isAboutSuggestions && condition ? { oils: [], acupoints: [] } : question;
   const recordNames = [
-    ...named.oils.map(formatOil),
-    ...named.acupoints.map(formatAcupointName),
-  ].slice(0, 3);
+    ...namedRecords.oils.map(formatOil),
+    ...namedRecords.acupoints.map(formatAcupointName),
+  ].slice(0, MAX_RECORD_NAME_COUNT);
   const impliedTherapyIds = [
     ...(question.oils.length > 0 ? ['aromatherapy'] : []),
     ...(question.acupoints.length > 0 ? ['acupressure'] : []),
@@ -123,7 +127,7 @@ function describeLiterature(question: Question): Answer | undefined {
   );
   const purpose = condition
     ? uncapitalize(condition.name)
-    : formatList(subjects.slice(0, 2).map(({ label }) => label));
+    : formatList(subjects.slice(0, MAX_SUBJECT_COUNT).map(({ label }) => label));
   if (!purpose && (!treatment || has('stated-purpose'))) return undefined;
 
   const subject = [treatment, purpose].filter(Boolean).join(condition ? ' for ' : ' and ');
@@ -132,17 +136,17 @@ function describeLiterature(question: Question): Answer | undefined {
       ? {
           ...broadQuery,
           therapyIds: [],
-          oilIds: named.oils.map(({ id }) => id),
-          acupointIds: named.acupoints.map(({ id }) => id),
+          oilIds: namedRecords.oils.map(({ id }) => id),
+          acupointIds: namedRecords.acupoints.map(({ id }) => id),
         }
       : broadQuery,
   );
   // One or two papers on an oil mean little without the reviews of the wider question.
   const widerPapers = exactPapers.length <= 2 && purpose ? selectPapers(broadQuery) : [];
-  const context = widerPapers.filter(
+  const contextPapers = widerPapers.filter(
     ({ kind }) => kind === 'systematic-review' || exactPapers.length === 0,
   );
-  const papers = removeDuplicates([...exactPapers, ...context]).slice(0, MAX_PAPER_COUNT);
+  const papers = removeDuplicates([...exactPapers, ...contextPapers]).slice(0, MAX_PAPER_COUNT);
   const lead =
     exactPapers.length > 0
       ? `The evidence I have on ${subject} ${summarizeOutcomes(papers)}.`
@@ -153,12 +157,13 @@ function describeLiterature(question: Question): Answer | undefined {
             : 'Any such use rests on tradition, not on evidence that I can show you.',
         );
   const advice = joinSentences(
-    warnOfStudiedRecords(papers, question),
+    describeStudyWarnings(papers, question),
     subjects.find((topic) => topic.advice)?.advice,
   );
   const findings = [has('dong-school') && NO_DONG_STUDY, lead, ...papers.map(describePaper)];
   const isAdviceFirst =
-    question.person.ageGroup === 'infant' || warnOfOils(question.oils, question.person) !== '';
+    question.person.ageGroup === 'infant' ||
+    describeOilWarnings(question.oils, question.person) !== '';
   return {
     paragraphs: isAdviceFirst ? [advice, ...findings] : [...findings, advice],
     isLiterature: true,

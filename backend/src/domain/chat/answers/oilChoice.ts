@@ -1,10 +1,8 @@
 import { sortDescending } from '@fragrant-path/knowledge/arrays';
-import { capitalize, formatList } from '@fragrant-path/knowledge/formatting';
+import { formatList } from '@fragrant-path/knowledge/formatting';
 import { getWarmth } from '@fragrant-path/knowledge/library/nature';
-import { actions, blends, molecules, singleOils } from '@fragrant-path/knowledge/library/oils';
+import { actions, blends, singleOils } from '@fragrant-path/knowledge/library/oils';
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
-import { memoize } from '@fragrant-path/knowledge/memoize';
-import type { Molecule } from '@fragrant-path/knowledge/schemas/molecule';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { Concept } from '@fragrant-path/knowledge/schemas/redFlag';
 import { MERIDIANS } from '@fragrant-path/knowledge/taxonomy';
@@ -18,15 +16,13 @@ import { listKeywords } from '../retrieval/keywords';
 import { rankTexts } from '../retrieval/search';
 import {
   formatMeridian,
-  formatOil,
   formatOils,
   getFirstSentence,
   joinSentences,
   uncapitalize,
 } from '../wording';
 import { namesUnsuitableRecord } from './articles';
-import { formatShare } from './oilFacts';
-import { warnOfOils } from './oilSafety';
+import { describeMolecule, findMolecule } from './molecules';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
 import { listSpecificTerms } from './theory';
 
@@ -41,17 +37,6 @@ const MAX_OIL_COUNT = 5;
 const MAX_DESCRIBED_OIL_COUNT = 2;
 const MAX_SCENT_COUNT = 3;
 const FAMILIAR_OIL_FACTOR = 3.5;
-
-/** Keyed by the last word of the name, so that "cineole" finds 1,8-cineole. */
-const getMoleculesByWord = memoize(
-  () =>
-    new Map(
-      sortDescending(molecules.getAll(), ({ name }) => name.length).map((molecule) => [
-        splitWords(molecule.name).at(-1),
-        molecule,
-      ]),
-    ),
-);
 
 function scoreByRank(index: number): number {
   return index < 0 ? 0 : 1 / (1 + index);
@@ -109,9 +94,11 @@ function rankOils<Item extends Oil>(
 function suggestOils(criteria: Criterion[], question: Question): Answer {
   const { person } = question;
   if (person.ageGroup === 'infant') return { paragraphs: [GROUP_ADVICE.infant] };
-  const ranked = rankOils(singleOils.getAll(), criteria, question);
+  const rankedOils = rankOils(singleOils.getAll(), criteria, question);
   const oils = (
-    ranked.every(needsSpecialCare) ? ranked : ranked.filter((oil) => !needsSpecialCare(oil))
+    rankedOils.every(needsSpecialCare)
+      ? rankedOils
+      : rankedOils.filter((oil) => !needsSpecialCare(oil))
   ).slice(0, MAX_OIL_COUNT);
   const description = `oil that ${formatList(criteria.map(({ label }) => label))} in TCM terms`;
   if (oils.length === 0) return { paragraphs: [`This guide has no suitable ${description}.`] };
@@ -168,7 +155,7 @@ export function answerScent(question: Question): Answer | undefined {
   };
 }
 
-function listPhototoxicOils(): Answer {
+function describePhototoxicOils(): Answer {
   const oils = singleOils.getAll().filter(({ phototoxic }) => phototoxic);
   return {
     paragraphs: [
@@ -179,48 +166,10 @@ function listPhototoxicOils(): Answer {
   };
 }
 
-function describeMolecule(molecule: Molecule, { person }: Question): Answer {
-  const sources = sortDescending(
-    singleOils
-      .getAll()
-      .flatMap((oil) =>
-        oil.components
-          .filter(({ moleculeId }) => moleculeId === molecule.id)
-          .map((component) => ({ oil, component })),
-      ),
-    ({ component }) => component.maxPct ?? 0,
-  ).slice(0, MAX_OIL_COUNT);
-  const oils = sources.map(({ oil }) => oil);
-  return {
-    paragraphs: [
-      joinSentences(
-        `${capitalize(molecule.name)} (${molecule.formula}) belongs to the ${molecule.family.toLowerCase()} family.`,
-        molecule.odour.length > 0 && `Its smell is described as ${formatList(molecule.odour)}.`,
-      ),
-      sources.length > 0 &&
-        `The richest sources in this guide are ${formatList(sources.map(({ oil, component }) => formatOil(oil) + formatShare(component)))}.`,
-      warnOfOils(oils, person),
-    ],
-    citations: citeRecords('oil', oils),
-  };
-}
-
-function findMolecule(text: string): Molecule | undefined {
-  const [byLastWord] = splitWords(text).flatMap((word) => getMoleculesByWord().get(word) ?? []);
-  if (!byLastWord) return undefined;
-  const named = molecules
-    .getAll()
-    .filter(({ name }) => text.toLowerCase().includes(name.toLowerCase()));
-  return (
-    sortDescending(named, ({ name }) => name.length)[0] ??
-    (byLastWord.name.includes(' ') ? undefined : byLastWord)
-  );
-}
-
 /** Lists oils by action, nature, meridian, component or phototoxicity. */
 export function answerOilChoice(question: Question): Answer | undefined {
   const { has } = question;
-  if (has('sun') && has('oil-word') && !question.getComplaint()) return listPhototoxicOils();
+  if (has('sun') && has('oil-word') && !question.getComplaint()) return describePhototoxicOils();
   const molecule = findMolecule(question.text);
   if (molecule) return describeMolecule(molecule, question);
 

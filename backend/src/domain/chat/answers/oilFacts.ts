@@ -16,10 +16,12 @@ import {
   formatNumber,
   formatOil,
   formatOils,
+  formatSchedule,
   joinSentences,
   uncapitalize,
 } from '../wording';
-import { MAX_DETAILED_OIL_COUNT, SAFE_ROUTES, warnOfOils } from './oilSafety';
+import { MAX_DETAILED_OIL_COUNT, SAFE_ROUTES } from './oilSafety';
+import { describeOilWarnings } from './oilWarnings';
 import { describeSkinLimit, getSkinLimit } from './skinLimit';
 
 /** Returns the direct answer, then any further detail. */
@@ -95,7 +97,7 @@ const describeUsage: DescribeFact = (oil, question) => {
   if (!canSuggestOil(oil, question.person)) return [''];
   if (oil.kind === 'blend')
     return [
-      `The card below has the recipe and steps for ${oil.name}. How often: ${uncapitalize(oil.usage.frequency)}. For how long: ${uncapitalize(oil.usage.duration)}.`,
+      `The card below has the recipe and steps for ${oil.name}. ${formatSchedule(oil.usage)}`,
     ];
   return [
     `Mix ${formatOil(oil)} into a carrier oil and massage in a little, once or twice a day. ${describeSkinLimit([oil], question)}`,
@@ -133,7 +135,7 @@ const FACTS: readonly [Intent, DescribeFact][] = [
 function buildOilAnswer({ oils, person }: Question, paragraphs: ParagraphInput[]): Answer {
   const blend = oils.find((oil) => oil.kind === 'blend' && isSuitable(oil, person.profile));
   return {
-    paragraphs: [warnOfOils(oils, person), ...paragraphs],
+    paragraphs: [describeOilWarnings(oils, person), ...paragraphs],
     citations: citeRecords('oil', oils),
     blendId: canShowRecipe(person) ? blend?.id : undefined,
   };

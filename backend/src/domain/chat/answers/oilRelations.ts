@@ -1,4 +1,4 @@
-import { groupBy } from '@fragrant-path/knowledge/arrays';
+import { groupBy, removeDuplicates, sortByFrequency } from '@fragrant-path/knowledge/arrays';
 import { capitalize } from '@fragrant-path/knowledge/formatting';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { getWarmth } from '@fragrant-path/knowledge/library/nature';
@@ -25,11 +25,13 @@ import {
 } from '../wording';
 import { listSharedActionIds, listSubstitutes } from './alternatives';
 import { describeNature, describeRestrictions } from './oilFacts';
-import { assessOils, listRestrictions, MAX_DETAILED_OIL_COUNT, warnOfOils } from './oilSafety';
-import { addAssumedCautions, formatKeySigns, sortByFrequency } from './remedy';
+import { assessOils, MAX_DETAILED_OIL_COUNT } from './oilSafety';
+import { describeGroupRestrictions, describeOilWarnings } from './oilWarnings';
+import { addAssumedCautions, formatKeySigns } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
 const MAX_PARTNER_COUNT = 4;
+const MAX_SHARED_ACTION_COUNT = 2;
 
 function listOilIds({ protocol }: Pattern): string[] {
   return getIngredients(protocol).map(({ oil }) => oil.id);
@@ -41,12 +43,12 @@ const getRecipes = memoize(() => [
   ...blends.getAll().map(({ blendOf }) => blendOf),
 ]);
 
-function compareForComplaint(
+function compareOilsForComplaint(
   oils: readonly Oil[],
-  { condition, patterns: ranked }: Complaint,
+  { condition, patterns: rankedPatterns }: Complaint,
 ): string {
   const oilsByPattern = groupBy(oils, (oil) =>
-    ranked.find((pattern) => listOilIds(pattern).includes(oil.id)),
+    rankedPatterns.find((pattern) => listOilIds(pattern).includes(oil.id)),
   );
   const verdicts = [...oilsByPattern].map(([pattern, group]) => {
     const role = pattern
@@ -58,10 +60,12 @@ function compareForComplaint(
 }
 
 function describeOverlap(oils: readonly Oil[]): string {
-  const shared = listSharedActionIds(oils).map((id) => uncapitalize(actions.getById(id).name));
+  const sharedActions = listSharedActionIds(oils).map((id) =>
+    uncapitalize(actions.getById(id).name),
+  );
   const names = capitalize(formatOils(oils));
-  return shared.length > 0
-    ? `${names} are different oils that overlap: in TCM terms each ${shared.slice(0, 2).join(', and ')}.`
+  return sharedActions.length > 0
+    ? `${names} are different oils that overlap: in TCM terms each ${sharedActions.slice(0, MAX_SHARED_ACTION_COUNT).join(', and ')}.`
     : `${names} are different oils, with different jobs in TCM.`;
 }
 
@@ -69,7 +73,7 @@ function compareOils(question: Question, lead: string): Answer {
   const oils = question.oils.slice(0, MAX_DETAILED_OIL_COUNT);
   return {
     paragraphs: [
-      warnOfOils(question.oils, question.person),
+      describeOilWarnings(question.oils, question.person),
       lead,
       ...oils.map((oil) =>
         markOptional(
@@ -93,21 +97,19 @@ export function answerComparison(question: Question): Answer | undefined {
     (has('safety') && describeCircumstances(question.person))
   )
     return undefined;
-  const compared = oils.slice(0, MAX_DETAILED_OIL_COUNT);
+  const comparedOils = oils.slice(0, MAX_DETAILED_OIL_COUNT);
   const complaint = question.getComplaint();
-  const person = complaint
-    ? addAssumedCautions(question.person, complaint.condition)
-    : question.person;
-  const usable = compared.filter((oil) => isSuitable(oil, person.profile));
-  if (usable.length === 0) return assessOils({ ...question, person });
+  const person = addAssumedCautions(question.person, complaint?.condition);
+  const usableOils = comparedOils.filter((oil) => isSuitable(oil, person.profile));
+  if (usableOils.length === 0) return assessOils({ ...question, person });
   return compareOils(
     { ...question, person },
-    complaint ? compareForComplaint(usable, complaint) : describeOverlap(compared),
+    complaint ? compareOilsForComplaint(usableOils, complaint) : describeOverlap(comparedOils),
   );
 }
 
 /** Answers "can I use spearmint instead of peppermint?". */
-function assessSwap(question: Question): Answer {
+function assessSubstitution(question: Question): Answer {
   const { oils, person, has } = question;
   const [original, candidate] = has('replacement-first') ? [oils[1], oils[0]] : oils;
   if (!canSuggestOil(candidate, person)) return assessOils({ ...question, oils: [candidate] });
@@ -126,13 +128,14 @@ export function answerSubstitute(question: Question): Answer | undefined {
   if (oils.length === 0 || !has('substitute')) return undefined;
   if (question.person.ageGroup === 'infant') return assessOils(question);
   const condition = question.getComplaint()?.condition;
-  const person = condition ? addAssumedCautions(question.person, condition) : question.person;
-  if (oils.length === 2 && has('named-replacement')) return assessSwap({ ...question, person });
+  const person = addAssumedCautions(question.person, condition);
+  if (oils.length === 2 && has('named-replacement'))
+    return assessSubstitution({ ...question, person });
 
   const options = oils
     .slice(0, MAX_PARTNER_COUNT)
     .map((oil) => ({ oil, substitutes: listSubstitutes(oil, person, oils) }));
-  const substitutes = [...new Set(options.flatMap((option) => option.substitutes))];
+  const substitutes = removeDuplicates(options.flatMap((option) => option.substitutes));
   const circumstances = describeCircumstances(person);
   return {
     paragraphs: [
@@ -148,7 +151,7 @@ export function answerSubstitute(question: Question): Answer | undefined {
           `Each is alike in traditional action${circumstances && ` and can be used ${circumstances}`}, but none is identical, and each has its own cautions.`,
           describeSkinLimit(substitutes, { ...question, person }),
         ),
-      warnOfOils(oils, person) || askForAge(person),
+      describeOilWarnings(oils, person) || askForAge(person),
     ],
     citations: citeRecords('oil', substitutes),
   };
@@ -198,19 +201,19 @@ export function answerPairing(question: Question): Answer | undefined {
     return assessOils(question);
   if (oils.length === 1) return suggestPartners(oils[0], question);
 
-  const warming = oils.filter(({ nature }) => getWarmth(nature) > 0);
-  const cooling = oils.filter(({ nature }) => getWarmth(nature) < 0);
+  const warmingOils = oils.filter(({ nature }) => getWarmth(nature) > 0);
+  const coolingOils = oils.filter(({ nature }) => getWarmth(nature) < 0);
   return {
     paragraphs: [
       joinSentences(
         `Yes, ${formatOils(oils)} can go in one blend.`,
-        warming.length > 0 &&
-          cooling.length > 0 &&
-          `In TCM terms the warmth of ${formatOils(warming)} and the coolness of ${formatOils(cooling)} temper each other, so use more of the side you need.`,
+        warmingOils.length > 0 &&
+          coolingOils.length > 0 &&
+          `In TCM terms the warmth of ${formatOils(warmingOils)} and the coolness of ${formatOils(coolingOils)} temper each other, so use more of the side you need.`,
       ),
 
       `Count their drops together. ${describeSkinLimit(oils, question)}`,
-      listRestrictions(oils, person),
+      describeGroupRestrictions(oils, person),
       askForAge(person),
     ],
     citations: citeRecords('oil', oils),

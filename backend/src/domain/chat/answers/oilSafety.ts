@@ -1,12 +1,8 @@
-import { groupBy, removeDuplicates } from '@fragrant-path/knowledge/arrays';
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { capitalize, formatList } from '@fragrant-path/knowledge/formatting';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
 import { getMaxDilutionPct } from '@fragrant-path/knowledge/recipes/limits';
-import {
-  findExclusionReason,
-  isSuitable,
-  listUnsuitableGroups,
-} from '@fragrant-path/knowledge/recipes/screening';
+import { isSuitable, listUnsuitableGroups } from '@fragrant-path/knowledge/recipes/screening';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import type { Caution } from '@fragrant-path/knowledge/taxonomy';
 import { citeRecords } from '../citations';
@@ -24,14 +20,24 @@ import {
 import { isYesNoQuestion, type Question } from '../reading/question';
 import { listKeywords } from '../retrieval/keywords';
 import { rankTexts } from '../retrieval/search';
-import { formatOils, getCopula, joinSentences, uncapitalize } from '../wording';
+import { formatOils, getCopula, joinSentences } from '../wording';
 import { listEverydayOils, listSubstitutes, MAX_ALTERNATIVE_COUNT } from './alternatives';
+import { describeExclusions, describeHealthConflicts } from './oilWarnings';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
 
 export const MAX_DETAILED_OIL_COUNT = 3;
 export const SAFE_ROUTES =
   'Use an oil only in the air or diluted on unbroken skin: never by mouth, and never near the eyes.';
+const PRECAUTIONS_PER_PARAGRAPH = 3;
+/** These get their group advice even when every oil in the question is refused. */
+const ALWAYS_ADVISED_CAUTIONS: readonly Caution[] = [
+  'pets',
+  'anticoagulants',
+  'epilepsy',
+  'asthma',
+];
 const AGE_KEYWORDS = ['child', ' age', 'baby', 'babies'];
+/** Matching is case-sensitive, so a keyword that can start a sentence omits its initial. */
 const CAUTION_KEYWORDS: Record<Caution, string[]> = {
   pregnancy: ['regnan'],
   breastfeeding: ['reastfeed'],
@@ -40,48 +46,6 @@ const CAUTION_KEYWORDS: Record<Caution, string[]> = {
   anticoagulants: ['thinner', 'clot', 'bleeding'],
   pets: ['cats', 'dogs', 'pets'],
 };
-
-/** Says which of `oils` the person must not use, and why. Returns "" if all are suitable. */
-export function describeExclusions(oils: readonly Oil[], { profile }: Person): string {
-  const oilsByReason = groupBy(oils, (oil) => findExclusionReason(oil, profile));
-  return joinSentences(
-    ...[...oilsByReason].map(
-      ([reason, group]) =>
-        reason && `${capitalize(formatOils(group))} ${getCopula(group)} ${uncapitalize(reason)}`,
-    ),
-  );
-}
-
-/** Warns of suitable oils that have a precaution about the person's illness or medicine. */
-export function describeHealthConflicts(oils: readonly Oil[], person: Person): string | false {
-  const conflicting = oils.filter(
-    (oil) => isSuitable(oil, person.profile) && !canSuggestOil(oil, person),
-  );
-  return (
-    conflicting.length > 0 &&
-    `Given the medicine or health problem you mention, leave out ${formatOils(conflicting)} until a pharmacist or doctor has agreed.`
-  );
-}
-
-/** The warning that accompanies any answer about `oils` that is not itself a verdict. */
-export function warnOfOils(oils: readonly Oil[], person: Person): string {
-  if (oils.length > 0 && person.ageGroup === 'infant') return GROUP_ADVICE.infant;
-  return joinSentences(
-    describeExclusions(oils, person),
-    describeHealthConflicts(oils, person),
-    oils.length > 0 && person.ageGroup === 'toddler' && askForAge(person),
-  );
-}
-
-/** Names who must not use `oils`, for a conversation that has not said who they are for. */
-export function listRestrictions(oils: Oil[], person: Person): string | false {
-  const isNeeded =
-    oils.length > 0 && !describeCircumstances(person) && !oils.some(({ hazardous }) => hazardous);
-  return (
-    isNeeded &&
-    `${oils.length === 1 ? oils[0].name : 'That mixture'} is not for ${formatList(listUnsuitableGroups(oils), 'or')}.`
-  );
-}
 
 function describeRelevantPrecautions(oil: Oil, person: Person, isLabelled: boolean): string {
   const keywords = [
@@ -92,7 +56,7 @@ function describeRelevantPrecautions(oil: Oil, person: Person, isLabelled: boole
     ...(oil.hazardous ? [oil.summary] : []),
     ...findHealthPrecautions(oil, person),
     ...findPrecautions(oil, keywords),
-  ]).slice(0, 3);
+  ]).slice(0, PRECAUTIONS_PER_PARAGRAPH);
   return joinSentences(isLabelled && precautions.length > 0 && `${oil.name}:`, ...precautions);
 }
 
@@ -117,7 +81,7 @@ function describeAlternatives(oil: Oil, person: Person): string | false {
 }
 
 /** "Chamomile" or "cedarwood" on a label may be a relative with stricter cautions. */
-function warnOfRelatives(oils: readonly Oil[], { profile }: Person): string | false {
+function describeUnsuitableRelatives(oils: readonly Oil[], { profile }: Person): string | false {
   const getFamily = ({ id }: Oil): string => id.split('-')[0];
   const families = oils.filter(({ kind }) => kind === 'single').map(getFamily);
   const relatives = singleOils
@@ -129,12 +93,12 @@ function warnOfRelatives(oils: readonly Oil[], { profile }: Person): string | fa
   );
 }
 
-function describeVerdict(question: Question, suitable: readonly Oil[]): string {
+function describeVerdict(question: Question, suitableOils: readonly Oil[]): string {
   const { oils, person } = question;
-  const names = formatOils(suitable);
+  const names = formatOils(suitableOils);
   const circumstances = describeCircumstances(person);
   const isYesNo = isYesNoQuestion(question);
-  if (suitable.length === 0) {
+  if (suitableOils.length === 0) {
     const dependsOnAge =
       person.ageGroup === 'child' &&
       person.stated.isAgeAssumed &&
@@ -142,7 +106,7 @@ function describeVerdict(question: Question, suitable: readonly Oil[]): string {
     const refusal = dependsOnAge ? 'No, not for a young child.' : 'No, avoid it.';
     return `${isYesNo ? refusal : 'Best avoided.'} ${describeExclusions(oils, person)}`;
   }
-  if (suitable.length < oils.length)
+  if (suitableOils.length < oils.length)
     return `${describeExclusions(oils, person)} ${joinSentences(capitalize(names), 'can be used', circumstances)}, well diluted.`;
   if (person.getHealthTopics().length > 0) {
     return (
@@ -180,47 +144,46 @@ export function assessOils(question: Question, offersAlternatives = true): Answe
     };
   }
 
-  const suitable = oils.filter((oil) => isSuitable(oil, person.profile));
-  const unsuitable = oils.filter((oil) => !suitable.includes(oil));
+  const suitableOils = oils.filter((oil) => isSuitable(oil, person.profile));
+  const unsuitableOils = oils.filter((oil) => !suitableOils.includes(oil));
   const healthTopics = person.getHealthTopics();
   const isGeneral =
     !describeCircumstances(person) &&
     healthTopics.length === 0 &&
     oils.length === 1 &&
-    suitable.length === 1;
-  const usable = suitable.filter((oil) => canSuggestOil(oil, person));
+    suitableOils.length === 1;
+  const usableOils = suitableOils.filter((oil) => canSuggestOil(oil, person));
   const askedPrecaution = isGeneral && findAskedPrecaution(oils[0], question);
   const otherPrecautions = isGeneral
     ? oils[0].precautions.filter((text) => text !== askedPrecaution)
     : [];
   const advisedCautions = person.profile.cautions.filter(
-    (caution) =>
-      suitable.length > 0 || ['pets', 'anticoagulants', 'epilepsy', 'asthma'].includes(caution),
+    (caution) => suitableOils.length > 0 || ALWAYS_ADVISED_CAUTIONS.includes(caution),
   );
   return {
     paragraphs: [
-      describeVerdict(question, suitable),
+      describeVerdict(question, suitableOils),
       askedPrecaution,
-      ...[...unsuitable, ...suitable]
+      ...[...unsuitableOils, ...suitableOils]
         .slice(0, MAX_DETAILED_OIL_COUNT)
         .map((oil) => markOptional(describePrecautions(oil))),
-      usable.length > 0 &&
+      usableOils.length > 0 &&
         joinSentences(
-          describeSkinLimit(usable, question),
-          unsuitable.length === 0 && warnOfRelatives(usable, person),
+          describeSkinLimit(usableOils, question),
+          unsuitableOils.length === 0 && describeUnsuitableRelatives(usableOils, person),
           isGeneral && SAFE_ROUTES,
         ),
-      suitable.length === 0 &&
+      suitableOils.length === 0 &&
         offersAlternatives &&
         !has('for-animal') &&
         describeAlternatives(oils[0], person),
-      markOptional(joinSentences(...otherPrecautions.slice(0, 3))),
-      markOptional(joinSentences(...otherPrecautions.slice(3))),
+      markOptional(joinSentences(...otherPrecautions.slice(0, PRECAUTIONS_PER_PARAGRAPH))),
+      markOptional(joinSentences(...otherPrecautions.slice(PRECAUTIONS_PER_PARAGRAPH))),
       ...[
         ...healthTopics.map(({ advice }) => advice),
         ...advisedCautions.map((caution) => GROUP_ADVICE[caution]),
       ].map((advice, index) => (index === 0 ? advice : markOptional(advice))),
-      suitable.length === 0 &&
+      suitableOils.length === 0 &&
         hasCaution(person, 'pregnancy') &&
         'Ask your midwife before using any oil. If you have used this one already, stop and let them know.',
       askForAge(person),

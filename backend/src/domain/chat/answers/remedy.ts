@@ -1,4 +1,4 @@
-import { groupBy, removeDuplicates, sortDescending } from '@fragrant-path/knowledge/arrays';
+import { removeDuplicates, sortByFrequency } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { isPediatric } from '@fragrant-path/knowledge/library/conditions';
 import { singleOils } from '@fragrant-path/knowledge/library/oils';
@@ -19,7 +19,7 @@ import type { Complaint } from '../reading/complaint';
 import { canShowRecipe, canSuggestOil, hasCaution, type Person } from '../reading/person';
 import { getPatient, type Question } from '../reading/question';
 import { formatOils, joinSentences, uncapitalize } from '../wording';
-import { describeHealthConflicts } from './oilSafety';
+import { describeHealthConflicts } from './oilWarnings';
 
 /** A pattern's protocol, screened for one person. */
 export interface Remedy {
@@ -43,7 +43,8 @@ const METHOD_PHRASES: Record<Method, string> = {
 };
 
 /** Adds what the condition implies: pregnancy with morning sickness, or a child with bedwetting. */
-export function addAssumedCautions(person: Person, condition: Condition): Person {
+export function addAssumedCautions(person: Person, condition: Condition | undefined): Person {
+  if (!condition) return person;
   const cautions = removeDuplicates([...person.profile.cautions, ...condition.assumedCautions]);
   if (!isPediatric(condition) || person.ageGroup !== 'adult')
     return { ...person, profile: { ...person.profile, cautions } };
@@ -79,7 +80,7 @@ export function buildRemedy({ protocol }: Pattern, condition: Condition, person:
 
 /** Pressure affects only the patient, so a baby at home does not rule points out for a parent. */
 export function getAcupressureProfile(question: Question, condition?: Condition): Profile {
-  const { profile } = condition ? addAssumedCautions(question.person, condition) : question.person;
+  const { profile } = addAssumedCautions(question.person, condition);
   const isForAdult =
     getPatient(question).ageYears === undefined ||
     (profile.cautions.includes('pregnancy') && !question.has('child-complaint'));
@@ -90,13 +91,6 @@ export function listSuitableOils({ protocol }: Pick<Pattern, 'protocol'>, person
   return getIngredients(protocol)
     .map(({ oil }) => oil)
     .filter((oil) => canSuggestOil(oil, person));
-}
-
-/** Returns the distinct items, most frequent first. */
-export function sortByFrequency<Item>(items: readonly Item[]): Item[] {
-  return sortDescending([...groupBy(items, (item) => item).values()], ({ length }) => length).map(
-    ([item]) => item,
-  );
 }
 
 /** Returns the suitable points of `patterns`, those that most of them share first. */

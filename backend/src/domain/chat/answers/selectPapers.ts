@@ -22,6 +22,16 @@ const KIND_SCORES: Record<Paper['kind'], number> = {
   review: 1,
   laboratory: 0,
 };
+const MATCHED_SUBJECT_BONUS = 3;
+const OVERVIEW_BONUS = 2;
+const REQUESTED_HARM_BONUS = 6;
+const UNREQUESTED_HARM_PENALTY = 3;
+const OTHER_POPULATION_PENALTY = 2.5;
+const INDIRECT_PENALTY = 1.5;
+const DESCRIPTIVE_PENALTY = 2;
+const SECOND_HAND_PENALTY = 0.5;
+const BASELINE_YEAR = 2010;
+const YEARS_PER_SCORE_POINT = 50;
 const THERAPY_IDS = new Set(
   PAPER_TOPICS.filter(({ kind }) => kind === 'therapy').map(({ id }) => id),
 );
@@ -43,14 +53,15 @@ function scorePaper(paper: Paper, { subjectIds, isAboutHarm }: PaperQuery): numb
   const isOtherPopulation = matchedCount === 0 && subjects.some((id) => id !== 'overall');
   return (
     KIND_SCORES[paper.kind] +
-    3 * matchedCount +
-    2 * Number(subjects.includes('overall')) +
-    (isAboutHarm ? 6 : -3) * Number(paper.outcome === 'harm') -
-    2.5 * Number(isOtherPopulation) -
-    1.5 * Number(paper.isIndirect) -
-    2 * Number(paper.outcome === 'descriptive') -
-    0.5 * Number(paper.isSecondHand) +
-    ((paper.year ?? 2010) - 2010) / 50
+    MATCHED_SUBJECT_BONUS * matchedCount +
+    OVERVIEW_BONUS * Number(subjects.includes('overall')) +
+    (isAboutHarm ? REQUESTED_HARM_BONUS : -UNREQUESTED_HARM_PENALTY) *
+      Number(paper.outcome === 'harm') -
+    OTHER_POPULATION_PENALTY * Number(isOtherPopulation) -
+    INDIRECT_PENALTY * Number(paper.isIndirect) -
+    DESCRIPTIVE_PENALTY * Number(paper.outcome === 'descriptive') -
+    SECOND_HAND_PENALTY * Number(paper.isSecondHand) +
+    ((paper.year ?? BASELINE_YEAR) - BASELINE_YEAR) / YEARS_PER_SCORE_POINT
   );
 }
 
@@ -60,7 +71,7 @@ export function isSceptical({ outcome }: Paper): boolean {
 
 /** Returns the best matches, led by a favourable and a sceptical paper wherever they exist. */
 export function selectPapers(query: PaperQuery): Paper[] {
-  const ranked = sortDescending(
+  const rankedPapers = sortDescending(
     PAPERS.filter(
       (paper) =>
         matchesAny(query.oilIds, paper.oilIds) &&
@@ -71,15 +82,15 @@ export function selectPapers(query: PaperQuery): Paper[] {
     ).map((paper) => ({ paper, score: scorePaper(paper, query) })),
     ({ score }) => score,
   ).map(({ paper }) => paper);
-  const harmReports = ranked.filter(({ outcome }) => outcome === 'harm');
+  const harmReports = rankedPapers.filter(({ outcome }) => outcome === 'harm');
   if (query.isAboutHarm && query.subjectIds.length === 0 && harmReports.length > 0)
     return harmReports.slice(0, MAX_PAPER_COUNT);
-  const counterweights = [
-    ranked.find(isSceptical),
-    ranked.find(({ outcome }) => outcome === 'favourable'),
+  const contrastingPapers = [
+    rankedPapers.find(isSceptical),
+    rankedPapers.find(({ outcome }) => outcome === 'favourable'),
   ];
   return removeDuplicates([
-    ...ranked.filter((paper) => counterweights.includes(paper)),
-    ...ranked,
+    ...rankedPapers.filter((paper) => contrastingPapers.includes(paper)),
+    ...rankedPapers,
   ]).slice(0, MAX_PAPER_COUNT);
 }

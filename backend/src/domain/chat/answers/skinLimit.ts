@@ -1,4 +1,4 @@
-import { sortDescending } from '@fragrant-path/knowledge/arrays';
+import { sortAscending } from '@fragrant-path/knowledge/arrays';
 import { formatCount } from '@fragrant-path/knowledge/formatting';
 import {
   BOTTLE_SIZES_ML,
@@ -35,18 +35,18 @@ export function getSkinLimit(oils: readonly Oil[], { person, has }: Question): S
       : []),
     ...oils.map((oil) => ({ maxPct: oil.maxDermalPct, scope: `for ${formatOil(oil)}` })),
   ];
-  return sortDescending(limits, (limit) => -limit.maxPct)[0];
+  return sortAscending(limits, (limit) => limit.maxPct)[0];
 }
 
 /** Gives `dilutionPct` in drops for the smallest bottle that holds a whole drop. */
-export function describeInDrops(dilutionPct: number): string {
+export function formatDilutionAsDrops(dilutionPct: number): string {
   const carrierMl = BOTTLE_SIZES_ML.find((sizeMl) => countDrops(dilutionPct, sizeMl) > 0);
   return carrierMl
     ? `${formatCount(countDrops(dilutionPct, carrierMl), 'drop')} in ${carrierMl} ml of carrier oil`
     : `less than 1 drop in ${Math.max(...BOTTLE_SIZES_ML)} ml, so keep it off the skin`;
 }
 
-export function warnOfSunlight(oils: readonly Oil[]): string | false {
+export function describeSunWarning(oils: readonly Oil[]): string | false {
   const phototoxic = oils.filter((oil) => oil.phototoxic);
   return (
     phototoxic.length > 0 &&
@@ -61,9 +61,9 @@ export function describeSkinLimit(oils: readonly Oil[], question: Question): str
   const { maxPct, scope } = getSkinLimit(oils, question);
   return joinSentences(
     maxPct > EVERYDAY_DILUTION_PCT
-      ? `On skin, an everyday dilution is ${EVERYDAY_DILUTION_PCT}%, or ${describeInDrops(EVERYDAY_DILUTION_PCT)}, and the limit ${scope} is ${formatNumber(maxPct)}%.`
-      : `On skin, the limit ${scope} is a ${formatNumber(maxPct)}% dilution: ${describeInDrops(maxPct)}.`,
-    warnOfSunlight(oils),
+      ? `On skin, an everyday dilution is ${EVERYDAY_DILUTION_PCT}%, or ${formatDilutionAsDrops(EVERYDAY_DILUTION_PCT)}, and the limit ${scope} is ${formatNumber(maxPct)}%.`
+      : `On skin, the limit ${scope} is a ${formatNumber(maxPct)}% dilution: ${formatDilutionAsDrops(maxPct)}.`,
+    describeSunWarning(oils),
     'Patch test first.',
   );
 }

@@ -1,19 +1,14 @@
-import { formatList } from '@fragrant-path/knowledge/formatting';
-import { terms as glossary } from '@fragrant-path/knowledge/library/articles';
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
-import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
 import { memoize } from '@fragrant-path/knowledge/memoize';
 import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { Term } from '@fragrant-path/knowledge/schemas/article';
 import { citeRecords } from '../citations';
 import { markOptional, mergeAnswers, type Answer } from '../composeReply';
-import { CONSTITUTION_CONCEPTS } from '../content';
-import { canShowRecipe } from '../reading/person';
 import type { Question } from '../reading/question';
 import { listKeywords } from '../retrieval/keywords';
-import { formatOils, joinSentences, uncapitalize } from '../wording';
+import { joinSentences, uncapitalize } from '../wording';
 import { findPassages, namesUnsuitableRecord, quotePassages } from './articles';
-import { formatKeySigns, listSuitableOils } from './remedy';
+import { formatKeySigns } from './remedy';
 
 const MAX_TERM_COUNT = 3;
 /** These frame a question, as in "what is qi in TCM?", and are seldom its subject. */
@@ -91,7 +86,7 @@ export function answerDefinition(question: Question): Answer | undefined {
   return has('framing-definition') ? defineTerms(question.getTerms().slice(0, 1)) : undefined;
 }
 
-/** The last resort for a question that contains a glossary term. */
+/** The fallback for a question that contains a glossary term. */
 export function answerTerms(question: Question): Answer | undefined {
   if (question.has('acupoints') && question.has('stated-purpose')) return undefined;
   return (
@@ -101,47 +96,4 @@ export function answerTerms(question: Question): Answer | undefined {
       question,
     )
   );
-}
-
-export function answerConstitution({ has, person }: Question): Answer | undefined {
-  const concept =
-    has('body-type') || has('food') || has('habits') ? CONSTITUTION_CONCEPTS.find(has) : undefined;
-  if (!concept) {
-    if (!has('body-type')) return undefined;
-    const { definition } = glossary.getById('constitution');
-    const names = constitutions.getAll().map(({ name }) => uncapitalize(name));
-    return {
-      paragraphs: [
-        !has('enumeration') && definition,
-        `TCM describes nine body types, or constitutions: ${formatList(names)}. They are tendencies, not illnesses.`,
-        'The Body Type Assessment in this app scores you on all nine. You can also ask me about any of them.',
-      ],
-      citations: citeRecords('term', [{ id: 'constitution' }]),
-    };
-  }
-  const { name, guidance, traits, food, habits, protocol, articleIds } = constitutions.getById(
-    concept.id,
-  );
-  const oils = canShowRecipe(person) ? listSuitableOils({ protocol }, person) : [];
-  const citations = citeRecords('article', [{ id: articleIds[0] }]);
-  if (has('food') || has('habits')) {
-    return {
-      paragraphs: [
-        `For ${uncapitalize(name)}, tradition advises the following.`,
-        has('food') && joinSentences(...food),
-        has('habits') && joinSentences(...habits),
-      ],
-      citations,
-    };
-  }
-  return {
-    paragraphs: [
-      `${name}: ${guidance}`,
-      markOptional(`Typical signs: ${traits.map(uncapitalize).join('; ')}.`),
-      oils.length > 0 &&
-        `Oils traditionally chosen for this type: ${formatOils(oils)}, always diluted.`,
-      markOptional(joinSentences(...food)),
-    ],
-    citations: [...citations, ...citeRecords('oil', oils)],
-  };
 }

@@ -1,4 +1,4 @@
-import { sortDescending, sumBy } from '@fragrant-path/knowledge/arrays';
+import { sortByFrequency, sortDescending, sumBy } from '@fragrant-path/knowledge/arrays';
 import { terms } from '@fragrant-path/knowledge/library/articles';
 import { conditions, patterns } from '@fragrant-path/knowledge/library/conditions';
 import { memoize } from '@fragrant-path/knowledge/memoize';
@@ -21,7 +21,6 @@ import {
   listDoctorAdvice,
   listSharedAcupoints,
   listSuitableOils,
-  sortByFrequency,
 } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 

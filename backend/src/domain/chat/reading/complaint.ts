@@ -7,9 +7,9 @@ import type { Condition, Pattern } from '@fragrant-path/knowledge/schemas/condit
 import type { Finding } from '@fragrant-path/knowledge/symptoms/findings';
 import { readSubject } from '@fragrant-path/knowledge/symptoms/readSubject';
 import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
-import { drawConclusion } from '../../pattern/drawConclusion';
+import { listSigns } from '../../pattern/drawConclusion';
 import { rankHypotheses, type Hypothesis } from '../../pattern/hypotheses';
-import { readTranscript, type Transcript } from '../../pattern/readTranscript';
+import type { Transcript } from '../../pattern/readTranscript';
 
 export interface Complaint {
   condition: Condition;
@@ -56,8 +56,8 @@ function isSpecialised(condition: Condition): boolean {
 
 function selectCondition(
   text: string,
-  ranked: Condition[],
-  named: readonly Condition[],
+  rankedConditions: Condition[],
+  namedConditions: readonly Condition[],
   findingCount: number,
 ): Condition | undefined {
   const aliasMentions = getAliasMatcher()(text);
@@ -65,14 +65,17 @@ function selectCondition(
   const phraseMentions = aliasMentions.filter(({ start, end }) =>
     text.slice(start, end).includes(' '),
   );
-  const explicit = [...named, ...phraseMentions.map(({ id }) => conditions.getById(id))];
+  const explicitConditions = [
+    ...namedConditions,
+    ...phraseMentions.map(({ id }) => conditions.getById(id)),
+  ];
   const candidates = [
-    ...ranked
+    ...rankedConditions
       .slice(0, 1)
       .filter((condition) => isSpecialised(condition) || findingCount >= MIN_CASE_FINDING_COUNT),
-    ...ranked.filter((condition) => explicit.includes(condition)),
-    ...explicit,
-    ...ranked,
+    ...rankedConditions.filter((condition) => explicitConditions.includes(condition)),
+    ...explicitConditions,
+    ...rankedConditions,
     ...aliasMentions.map(({ id }) => conditions.getById(id)),
   ];
   const [first] = candidates;
@@ -83,30 +86,24 @@ function selectCondition(
   return candidates.find(isSeparateComplaint) ?? first;
 }
 
-const getEmptyTranscript = memoize(() =>
-  readTranscript({ tool: 'pattern', prompt: '', messages: [] }, []),
-);
-
 /** "Oils for sleep" reports no symptom, so the condition's own complaint stands in for one. */
-function addNamedComplaints(findings: Finding[], named: readonly Condition[]): Finding[] {
+function addNamedComplaints(findings: Finding[], namedConditions: readonly Condition[]): Finding[] {
   const sentenceIndex = (findings.at(-1)?.sentenceIndex ?? 0) + 1;
-  const implied = removeDuplicates(named.map(({ complaintSymptoms }) => complaintSymptoms[0]))
+  const impliedFindings = removeDuplicates(
+    namedConditions.map(({ complaintSymptoms }) => complaintSymptoms[0]),
+  )
     .filter((id) => !findings.some(({ symptomId }) => symptomId === id))
     .map((symptomId) => ({ symptomId, isPresent: true, sentenceIndex }));
-  return [...findings, ...implied];
+  return [...findings, ...impliedFindings];
 }
 
-function describeFit(
+function buildComplaint(
   candidates: Hypothesis[],
   transcript: Transcript,
 ): Omit<Complaint, 'description'> {
-  const [best, ...others] = candidates;
-  // Chat always names the closest pattern, so the interview's confidence threshold is bypassed.
-  const { supportingSymptomIds: signIds = [] } = drawConclusion(
-    [{ ...best, probability: 1 }, ...others],
-    transcript,
-  );
-  const { condition } = best;
+  const [bestHypothesis] = candidates;
+  const signIds = listSigns(bestHypothesis, transcript).supportingSymptomIds;
+  const { condition } = bestHypothesis;
   return {
     condition,
     signIds,
@@ -114,18 +111,24 @@ function describeFit(
   };
 }
 
-/** Finds the main complaint in `description`, preferring the `named` conditions, and ranks its patterns. */
+/** Finds the main complaint in `description`, preferring `namedConditions`, and ranks its patterns. */
 export function readComplaint(
   description: string,
-  named: readonly Condition[],
+  namedConditions: readonly Condition[],
   patient: StatedProfile,
 ): Complaint | undefined {
-  const statedFindings = addNamedComplaints(readSymptoms(description), named);
-  const transcript: Transcript = { ...getEmptyTranscript(), statedFindings, subject: patient };
+  const statedFindings = addNamedComplaints(readSymptoms(description), namedConditions);
+  const transcript: Transcript = {
+    statedFindings,
+    unselectedFindings: [],
+    subject: patient,
+    offeredIds: new Set(),
+    questionTexts: [],
+  };
   const getSex = memoize(() => readSubject(description).sex);
   const fits = [...groupBy(rankHypotheses(transcript), ({ condition }) => condition)]
     .filter(([{ sex }]) => !sex || sex === (getSex() ?? sex))
-    .map(([, candidates]) => describeFit(candidates, transcript));
+    .map(([, candidates]) => buildComplaint(candidates, transcript));
   const presentIds = statedFindings
     .filter(({ isPresent }) => isPresent)
     .map(({ symptomId }) => symptomId);
@@ -143,7 +146,7 @@ export function readComplaint(
   const condition = selectCondition(
     description,
     fits.map((fit) => fit.condition),
-    named,
+    namedConditions,
     presentIds.length,
   );
   if (!condition) return undefined;

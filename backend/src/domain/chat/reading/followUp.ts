@@ -1,3 +1,4 @@
+import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { oils } from '@fragrant-path/knowledge/library/oils';
 import { memoize } from '@fragrant-path/knowledge/memoize';
@@ -190,7 +191,10 @@ export function resolveFollowUp(question: Question, getPreviousTurn?: () => Turn
   if (namesRecord) {
     if (has('second-subject')) {
       const { oils: earlierOils } = inheritSubject(question, getPreviousTurn());
-      return { ...question, oils: [...new Set([...earlierOils.slice(0, 1), ...question.oils])] };
+      return {
+        ...question,
+        oils: removeDuplicates([...earlierOils.slice(0, 1), ...question.oils]),
+      };
     }
     return has('same-purpose') || has('substitute')
       ? inheritComplaint(question, getPreviousTurn().question)

@@ -4,9 +4,9 @@ import {
   addMirroredDots,
   createLateralStep,
   defineLandmarks,
-  placeAlong,
-  placeAt,
-  placeFrom,
+  placePointAlong,
+  placePointAt,
+  placePointFrom,
   type Step,
 } from '../../placements';
 import type { CunScale, Placement, Plate } from '../../types';
@@ -30,7 +30,7 @@ export function createAbdomenPlate(): Plate {
   const placeOffMidline = (scale: CunScale, cun: number, lateralStep: Step): Placement => {
     const wording = scale === upperAbdomen ? 'up' : 'down';
     const steps = [{ scale, cun, toward: scale.to, wording }, lateralStep];
-    return addMirroredDots(placeFrom(navel, steps, { landmarks: [scale.to] }));
+    return addMirroredDots(placePointFrom(navel, steps, { landmarks: [scale.to] }));
   };
 
   return {
@@ -43,19 +43,19 @@ export function createAbdomenPlate(): Plate {
     landmarks,
     scales: { chest, upperAbdomen, lowerAbdomen },
     placements: {
-      CV9: placeAlong(upperAbdomen, 1),
-      CV12: placeAlong(upperAbdomen, 4),
-      CV6: placeAlong(lowerAbdomen, 1.5, { landmarks: [pubicBone] }),
-      CV4: placeAlong(lowerAbdomen, 3, { landmarks: [pubicBone] }),
-      CV3: placeAlong(lowerAbdomen, 4),
+      CV9: placePointAlong(upperAbdomen, 1),
+      CV12: placePointAlong(upperAbdomen, 4),
+      CV6: placePointAlong(lowerAbdomen, 1.5, { landmarks: [pubicBone] }),
+      CV4: placePointAlong(lowerAbdomen, 3, { landmarks: [pubicBone] }),
+      CV3: placePointAlong(lowerAbdomen, 4),
       ST21: placeOffMidline(upperAbdomen, 4, createLateralStep(chest, 2, 'left')),
-      ST25: addMirroredDots(placeFrom(navel, [createLateralStep(chest, 2, 'left')])),
+      ST25: addMirroredDots(placePointFrom(navel, [createLateralStep(chest, 2, 'left')])),
       ST28: placeOffMidline(lowerAbdomen, 3, createLateralStep(chest, 2, 'left')),
       ST29: placeOffMidline(lowerAbdomen, 4, createLateralStep(chest, 2, 'left')),
       'EX-CA1': placeOffMidline(lowerAbdomen, 4, createLateralStep(chest, 3, 'right')),
-      SP15: addMirroredDots(placeFrom(navel, [createLateralStep(chest, 4, 'right')])),
+      SP15: addMirroredDots(placePointFrom(navel, [createLateralStep(chest, 4, 'right')])),
       LR13: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.belowEleventhRib,
           'At the side of the waist, just under the tip of the eleventh rib.',
         ),

@@ -4,8 +4,8 @@ import {
   addMirroredDots,
   createLateralStep,
   defineLandmarks,
-  placeAt,
-  placeFrom,
+  placePointAt,
+  placePointFrom,
 } from '../../placements';
 import type { Plate } from '../../types';
 import { createFrontLayers, defineChestScale } from './frontArtwork';
@@ -37,28 +37,28 @@ export function createChestPlate(): Plate {
     landmarks,
     scales: { chest },
     placements: {
-      CV22: placeAt(
+      CV22: placePointAt(
         landmarks.throatHollow,
         'In the hollow above the breastbone, between the two collarbones.',
         { landmarks: [landmarks.collarbone] },
       ),
-      CV17: placeAt(
+      CV17: placePointAt(
         landmarks.fourthSpace,
         'On the breastbone at the fourth rib space. Count down from the ridge that marks the second ribs.',
         { landmarks: [landmarks.sternalAngle] },
       ),
       KI27: addMirroredDots(
-        placeFrom(landmarks.belowCollarbone, [createLateralStep(chest, 2, 'left')], {
+        placePointFrom(landmarks.belowCollarbone, [createLateralStep(chest, 2, 'left')], {
           landmarks: [landmarks.collarbone],
         }),
       ),
       LU1: addMirroredDots(
-        placeFrom(landmarks.firstSpace, [createLateralStep(chest, 6, 'left')], {
+        placePointFrom(landmarks.firstSpace, [createLateralStep(chest, 6, 'left')], {
           landmarks: [landmarks.collarboneHollow],
         }),
       ),
       LR14: addMirroredDots(
-        placeFrom(landmarks.sixthSpace, [createLateralStep(chest, 4, 'left')], {
+        placePointFrom(landmarks.sixthSpace, [createLateralStep(chest, 4, 'left')], {
           landmarks: [chest.to],
         }),
       ),

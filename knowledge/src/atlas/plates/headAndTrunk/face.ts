@@ -3,10 +3,10 @@ import { addMirroredPaths, traceShape } from '../../paths';
 import {
   addMirroredDots,
   defineLandmarks,
-  placeAlong,
-  placeAt,
-  placeBetween,
-  placeFrom,
+  placePointAlong,
+  placePointAt,
+  placePointBetween,
+  placePointFrom,
 } from '../../placements';
 import type { Plate } from '../../types';
 import { createFaceLayers } from './faceArtwork';
@@ -52,51 +52,51 @@ export function createFacePlate(): Plate {
     scales: { forehead },
     placements: {
       BL2: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.browHead,
           'At the inner end of the eyebrow, straight above the inner corner of the eye.',
           { landmarks: [landmarks.innerEyeCorner] },
         ),
       ),
-      '1010.08': placeAlong(forehead, 0.3),
-      'EX-HN3': placeBetween(landmarks.browHead, landmarks.otherBrowHead, [1, 2]),
+      '1010.08': placePointAlong(forehead, 0.3),
+      'EX-HN3': placePointBetween(landmarks.browHead, landmarks.otherBrowHead, [1, 2]),
       GB14: addMirroredDots(
-        placeFrom(
+        placePointFrom(
           landmarks.browMiddle,
           [{ scale: forehead, cun: 1, toward: 'up', wording: 'up' }],
           abovePupil,
         ),
       ),
       'EX-HN4': addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.browMiddle,
           'In the eyebrow itself, straight above the pupil as you look ahead.',
           abovePupil,
         ),
       ),
       TE23: addMirroredDots(
-        placeAt(landmarks.browTail, 'In the dip where the eyebrow ends, towards the temple.'),
+        placePointAt(landmarks.browTail, 'In the dip where the eyebrow ends, towards the temple.'),
       ),
       ST2: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.infraorbitalPit,
           'In the small pit straight below the pupil, just under the rim of the eye socket.',
           { landmarks: [landmarks.socketRim] },
         ),
       ),
       'EX-HN8': addMirroredDots(
-        placeAt(landmarks.smileLineTop, 'Beside the nose, at the very top of the smile line.'),
+        placePointAt(landmarks.smileLineTop, 'Beside the nose, at the very top of the smile line.'),
       ),
       LI20: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.smileLine,
           'In the smile line, level with the widest part of the nostril.',
           { landmarks: [landmarks.nostrilFlare] },
         ),
       ),
-      GV26: placeBetween(landmarks.noseBase, landmarks.upperLip, [1, 2]),
+      GV26: placePointBetween(landmarks.noseBase, landmarks.upperLip, [1, 2]),
       '1010.20': addMirroredDots(
-        placeFrom(landmarks.mouthCorner, [
+        placePointFrom(landmarks.mouthCorner, [
           { scale: forehead, cun: 0.4, toward: 'down', wording: 'down' },
           { scale: forehead, cun: 0.5, toward: 'left', wording: 'towards the midline' },
         ]),

@@ -2,9 +2,9 @@ import { createViewBox, getBoundingBox, interpolate } from '../../geometry';
 import { getPathPolygon, traceCurve, traceEllipse, traceShape } from '../../paths';
 import {
   defineLandmarks,
-  placeAt,
-  placeBetween,
-  placeFrom,
+  placePointAt,
+  placePointBetween,
+  placePointFrom,
   placeOneFingerFrom,
 } from '../../placements';
 import type { Layer, Plate } from '../../types';
@@ -116,10 +116,10 @@ export function createHeadSidePlate(): Plate {
     landmarks: { ...landmarks, browEyeMidpoint },
     scales: { forehead },
     placements: {
-      ST8: placeFrom(landmarks.hairlineCorner, [
+      ST8: placePointFrom(landmarks.hairlineCorner, [
         { scale: forehead, cun: 0.5, toward: 'up', wording: 'up' },
       ]),
-      GB8: placeFrom(landmarks.hairlineAboveEar, [
+      GB8: placePointFrom(landmarks.hairlineAboveEar, [
         { scale: forehead, cun: 1.5, toward: 'up', wording: 'straight up' },
       ]),
       'EX-HN5': placeOneFingerFrom(browEyeMidpoint, {
@@ -127,31 +127,35 @@ export function createHeadSidePlate(): Plate {
         toward: 'right',
         wording: 'back',
       }),
-      SI19: placeAt(
+      SI19: placePointAt(
         landmarks.beforeTragus,
         'In the dip between the ear flap and the jaw joint.',
         withMouthOpen,
       ),
-      GB2: placeAt(
+      GB2: placePointAt(
         landmarks.beforeEarNotch,
         'In the hollow in front of the ear notch, below and behind the jaw joint.',
         withMouthOpen,
       ),
-      ST7: placeAt(landmarks.belowCheekArch, 'In the hollow under the arch of the cheekbone.', {
-        landmarks: [landmarks.cheekArch],
-        posture: 'Keep your mouth closed.',
-      }),
+      ST7: placePointAt(
+        landmarks.belowCheekArch,
+        'In the hollow under the arch of the cheekbone.',
+        {
+          landmarks: [landmarks.cheekArch],
+          posture: 'Keep your mouth closed.',
+        },
+      ),
       ST6: placeOneFingerFrom(
         landmarks.jawAngle,
         { scale: forehead, toward: landmarks.noseBridge, wording: 'forward and up' },
         { posture: 'Clench your teeth and the muscle bulges here.' },
       ),
-      TE17: placeAt(
+      TE17: placePointAt(
         landmarks.behindEarlobe,
         'In the pit between the earlobe and the bony bump behind it.',
         { landmarks: [landmarks.mastoid] },
       ),
-      Anmian: placeBetween(landmarks.behindEarlobe, landmarks.skullHollow, [1, 2]),
+      Anmian: placePointBetween(landmarks.behindEarlobe, landmarks.skullHollow, [1, 2]),
     },
   };
 }

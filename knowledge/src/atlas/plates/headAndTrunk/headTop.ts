@@ -3,9 +3,9 @@ import { addMirroredPaths, traceCurve, traceShape, traceSymmetricShape } from '.
 import {
   combinePlacements,
   defineLandmarks,
-  placeAlong,
-  placeBetween,
-  placeFrom,
+  placePointAlong,
+  placePointBetween,
+  placePointFrom,
 } from '../../placements';
 import type { Layer, Plate } from '../../types';
 import { traceHairStrand } from './hairStrands';
@@ -67,17 +67,17 @@ export function createHeadTopPlate(): Plate {
     landmarks: { ...landmarks, crown },
     scales: { scalp },
     placements: {
-      GV20: placeFrom(hairline, [{ scale: scalp, cun: 5, toward: crown, wording: 'back' }], {
+      GV20: placePointFrom(hairline, [{ scale: scalp, cun: 5, toward: crown, wording: 'back' }], {
         landmarks: [rightEarTop],
       }),
-      '1010.01': placeBetween(rightEarTop, leftEarTop, [1, 2]),
+      '1010.01': placePointBetween(rightEarTop, leftEarTop, [1, 2]),
       'EX-HN1': combinePlacements(
         (['up', 'left', 'right', 'down'] as const).map((toward) =>
-          placeFrom(crown, [{ scale: scalp, cun: 1, toward, wording }]),
+          placePointFrom(crown, [{ scale: scalp, cun: 1, toward, wording }]),
         ),
       ),
-      GV23: placeAlong(scalp, 1),
-      GV24: placeAlong(scalp, 0.5),
+      GV23: placePointAlong(scalp, 1),
+      GV24: placePointAlong(scalp, 0.5),
     },
   };
 }

@@ -4,9 +4,9 @@ import {
   addMirroredDots,
   createLateralStep,
   defineLandmarks,
-  placeAt,
-  placeBetween,
-  placeFrom,
+  placePointAt,
+  placePointBetween,
+  placePointFrom,
 } from '../../placements';
 import type { Landmark, Placement, Plate } from '../../types';
 import { createBackLayers } from './backArtwork';
@@ -35,9 +35,9 @@ export function createLowerBackPlate(): Plate {
   };
   const { iliacCrest, iliacSpine, sacralMidline } = landmarks;
   const back = defineBackScale(transform);
-  const placeBeside = (origin: Landmark, references: Landmark[] = []): Placement =>
+  const placePointBeside = (origin: Landmark, references: Landmark[] = []): Placement =>
     addMirroredDots(
-      placeFrom(origin, [createLateralStep(back, 1.5, 'left')], { landmarks: references }),
+      placePointFrom(origin, [createLateralStep(back, 1.5, 'left')], { landmarks: references }),
     );
 
   return {
@@ -52,24 +52,24 @@ export function createLowerBackPlate(): Plate {
     ...annotateLevels(['T7', 'L4'], transform),
     scales: { back },
     placements: {
-      BL20: placeBeside(landmarks.belowT11),
-      BL21: placeBeside(landmarks.belowT12),
-      BL23: placeBeside(landmarks.belowL2, [iliacCrest]),
-      BL25: placeBeside(landmarks.belowL4, [iliacCrest]),
-      BL28: placeBeside(sacralMidline, [iliacSpine]),
-      BL32: addMirroredDots(placeBetween(iliacSpine, landmarks.s2, [1, 2])),
+      BL20: placePointBeside(landmarks.belowT11),
+      BL21: placePointBeside(landmarks.belowT12),
+      BL23: placePointBeside(landmarks.belowL2, [iliacCrest]),
+      BL25: placePointBeside(landmarks.belowL4, [iliacCrest]),
+      BL28: placePointBeside(sacralMidline, [iliacSpine]),
+      BL32: addMirroredDots(placePointBetween(iliacSpine, landmarks.s2, [1, 2])),
       'EX-B7': addMirroredDots(
-        placeFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')]),
+        placePointFrom(landmarks.belowL4, [createLateralStep(back, 3.5, 'right')]),
       ),
       GB30: addMirroredDots(
-        placeBetween(landmarks.trochanter, landmarks.sacralHiatus, [1, 3], {
+        placePointBetween(landmarks.trochanter, landmarks.sacralHiatus, [1, 3], {
           posture: 'Lie on your side with the upper hip and knee bent.',
         }),
       ),
-      GV3: placeAt(landmarks.belowL4, 'On the spine, in the gap just below L4.', {
+      GV3: placePointAt(landmarks.belowL4, 'On the spine, in the gap just below L4.', {
         landmarks: [iliacCrest],
       }),
-      GV4: placeAt(
+      GV4: placePointAt(
         landmarks.belowL2,
         'On the spine, in the gap below L2, which is two bumps up from L4.',
       ),

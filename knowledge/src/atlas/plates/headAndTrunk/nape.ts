@@ -4,9 +4,9 @@ import {
   addMirroredDots,
   createLateralStep,
   defineLandmarks,
-  placeAt,
-  placeBetween,
-  placeFrom,
+  placePointAt,
+  placePointBetween,
+  placePointFrom,
 } from '../../placements';
 import type { Plate } from '../../types';
 import { createBackLayers } from './backArtwork';
@@ -43,24 +43,24 @@ export function createNapePlate(): Plate {
     scales: { back },
     placements: {
       GB20: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.skullHollow,
           'In the hollow under the skull, between the bump behind the ear and the thick neck muscle.',
           { landmarks: [landmarks.mastoid] },
         ),
       ),
       BL10: addMirroredDots(
-        placeAt(
+        placePointAt(
           landmarks.trapeziusEdge,
           'At the outer edge of the neck muscle, level with the top of the first bump below the skull.',
           { landmarks: [landmarks.c2] },
         ),
       ),
-      GB21: addMirroredDots(placeBetween(landmarks.c7, landmarks.shoulderTip, [1, 2])),
+      GB21: addMirroredDots(placePointBetween(landmarks.c7, landmarks.shoulderTip, [1, 2])),
       'EX-B1': addMirroredDots(
-        placeFrom(landmarks.belowC7, [createLateralStep(back, 0.5, 'right')], withHeadBowed),
+        placePointFrom(landmarks.belowC7, [createLateralStep(back, 0.5, 'right')], withHeadBowed),
       ),
-      GV14: placeAt(
+      GV14: placePointAt(
         landmarks.belowC7,
         'In the gap just below C7, the big bump at the base of the neck.',
         withHeadBowed,

@@ -4,8 +4,8 @@ import {
   addMirroredDots,
   createLateralStep,
   defineLandmarks,
-  placeBetween,
-  placeFrom,
+  placePointBetween,
+  placePointFrom,
 } from '../../placements';
 import type { Landmark, Placement, Plate } from '../../types';
 import { createBackLayers } from './backArtwork';
@@ -26,8 +26,8 @@ export function createUpperBackPlate(): Plate {
     t7: defineSpinousProcess('T7', transform),
   };
   const back = defineBackScale(transform);
-  const placeBeside = (gap: Landmark): Placement =>
-    addMirroredDots(placeFrom(gap, [createLateralStep(back, 1.5, 'left')]));
+  const placePointBeside = (gap: Landmark): Placement =>
+    addMirroredDots(placePointFrom(gap, [createLateralStep(back, 1.5, 'left')]));
 
   return {
     id: 'upper-back',
@@ -41,12 +41,12 @@ export function createUpperBackPlate(): Plate {
     ...annotateLevels(['C7', 'T3', 'T7'], transform),
     scales: { back },
     placements: {
-      BL12: placeBeside(defineGapBelow('T2', transform)),
-      BL13: placeBeside(defineGapBelow('T3', transform)),
-      BL15: placeBeside(defineGapBelow('T5', transform)),
-      BL17: placeBeside(defineGapBelow('T7', transform)),
-      BL18: placeBeside(defineGapBelow('T9', transform)),
-      SI11: addMirroredDots(placeBetween(landmarks.bladeRidge, landmarks.bladeTip, [1, 3])),
+      BL12: placePointBeside(defineGapBelow('T2', transform)),
+      BL13: placePointBeside(defineGapBelow('T3', transform)),
+      BL15: placePointBeside(defineGapBelow('T5', transform)),
+      BL17: placePointBeside(defineGapBelow('T7', transform)),
+      BL18: placePointBeside(defineGapBelow('T9', transform)),
+      SI11: addMirroredDots(placePointBetween(landmarks.bladeRidge, landmarks.bladeTip, [1, 3])),
     },
   };
 }

@@ -1,6 +1,11 @@
 import { createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt, placeBetween } from '../../placements';
+import {
+  defineLandmarks,
+  placePointAlong,
+  placePointAt,
+  placePointBetween,
+} from '../../placements';
 import type { Plate } from '../../types';
 import { createInnerLegLayers, INNER_ANKLE_LANDMARKS } from './innerLegArtwork';
 import { transformToFootPlate } from './legProfileArtwork';
@@ -31,23 +36,23 @@ export function createFootInnerPlate(): Plate {
     landmarks,
     scales: { ankleHeight },
     placements: {
-      SP3: placeAt(
+      SP3: placePointAt(
         landmarks.jointHollow,
         'In the dip on the foot’s edge, on the heel side of the big toe’s large joint.',
         { landmarks: [landmarks.bigToeJoint] },
       ),
-      SP4: placeAt(
+      SP4: placePointAt(
         landmarks.metatarsalHollow,
         'In the arch, in the hollow below and in front of the base of the long bone.',
         { landmarks: [landmarks.metatarsalBase] },
       ),
-      KI2: placeAt(
+      KI2: placePointAt(
         landmarks.archHollow,
         'In the hollow of the arch, straight under the knob of bone.',
         { landmarks: [landmarks.archBump] },
       ),
-      KI3: placeBetween(landmarks.innerAnkle, landmarks.achillesTendon, [1, 2]),
-      KI6: placeAlong(ankleHeight, 1),
+      KI3: placePointBetween(landmarks.innerAnkle, landmarks.achillesTendon, [1, 2]),
+      KI6: placePointAlong(ankleHeight, 1),
     },
   };
 }

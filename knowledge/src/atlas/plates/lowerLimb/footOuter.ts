@@ -1,6 +1,6 @@
 import { createViewBox, mirrorPoint, type Transform } from '../../geometry';
 import { transformLayers } from '../../paths';
-import { defineLandmarks, placeAt, placeBetween } from '../../placements';
+import { defineLandmarks, placePointAt, placePointBetween } from '../../placements';
 import type { Plate } from '../../types';
 import { transformToFootPlate } from './legProfileArtwork';
 import { createOuterLegLayers, OUTER_ANKLE } from './outerLegArtwork';
@@ -29,11 +29,11 @@ export function createFootOuterPlate(): Plate {
     landmarks,
     scales: { leg: { from: landmarks.outerAnkle, to: landmarks.kneeCrease, cun: 16 } },
     placements: {
-      BL60: placeBetween(landmarks.outerAnkle, landmarks.achillesTendon, [1, 2]),
-      BL62: placeAt(landmarks.lowerHollow, 'In the dip straight under the outer ankle bone.', {
+      BL60: placePointBetween(landmarks.outerAnkle, landmarks.achillesTendon, [1, 2]),
+      BL62: placePointAt(landmarks.lowerHollow, 'In the dip straight under the outer ankle bone.', {
         landmarks: [landmarks.outerAnkle],
       }),
-      GB40: placeAt(
+      GB40: placePointAt(
         landmarks.frontHollow,
         'In the hollow between the outer ankle bone and the tendons that lift the toes.',
         {

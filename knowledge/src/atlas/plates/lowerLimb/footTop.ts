@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceBand, traceCurve, traceLongBone, traceShape } from '../../paths';
-import { defineLandmarks, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAt, placePointFrom } from '../../placements';
 import type { Landmark, Layer, Placement, Plate } from '../../types';
 import { createToeSurfaceLayers, TOE_OUTLINE } from './toeArtwork';
 
@@ -79,12 +79,12 @@ export function createFootTopPlate(): Plate {
     toward: 'left' | 'right',
     description: string,
   ): Placement => ({
-    ...placeFrom(corner, [{ scale: ankleWidth, cun: 0.1, toward, wording: 'to the side' }]),
+    ...placePointFrom(corner, [{ scale: ankleWidth, cun: 0.1, toward, wording: 'to the side' }]),
     rulers: [],
     description,
   });
   const placeInFirstGroove = (cun: number, guide: Landmark): Placement =>
-    placeFrom(
+    placePointFrom(
       landmarks.toeJoints,
       [{ scale: ankleWidth, cun, toward: landmarks.firstJunction, wording: 'towards the ankle' }],
       { landmarks: [guide] },
@@ -110,32 +110,38 @@ export function createFootTopPlate(): Plate {
         'right',
         'Just beside the base of the little toenail, at its outer corner.',
       ),
-      LR2: placeAt(landmarks.behindFirstWeb, 'Just behind the web of the big and second toes.'),
-      ST44: placeAt(landmarks.behindSecondWeb, 'Just behind the web of the second and third toes.'),
-      GB43: placeAt(
+      LR2: placePointAt(
+        landmarks.behindFirstWeb,
+        'Just behind the web of the big and second toes.',
+      ),
+      ST44: placePointAt(
+        landmarks.behindSecondWeb,
+        'Just behind the web of the second and third toes.',
+      ),
+      GB43: placePointAt(
         landmarks.behindFourthWeb,
         'Just behind the web of the fourth and little toes.',
       ),
-      LR3: placeAt(
+      LR3: placePointAt(
         landmarks.firstHollow,
         'In the groove behind the big and second toes, in the dip before the two bones meet.',
         { landmarks: [landmarks.firstJunction] },
       ),
       '66.03': placeInFirstGroove(0.5, landmarks.firstWeb),
       '66.04': placeInFirstGroove(1.5, landmarks.firstJunction),
-      '66.05': placeAt(
+      '66.05': placePointAt(
         landmarks.secondHollow,
         'At the end of the groove behind the second and third toes, where the two bones meet.',
         { landmarks: [landmarks.secondJunction] },
       ),
-      GB41: placeAt(
+      GB41: placePointAt(
         landmarks.fourthHollow,
         'In the dip before the two outer bones meet, on the outer side of the little toe’s tendon.',
         {
           landmarks: [landmarks.littleToeTendon],
         },
       ),
-      ST41: placeAt(
+      ST41: placePointAt(
         landmarks.ankleHollow,
         'In the hollow at the front of the ankle, on the outer side of the big toe’s tendon.',
         {

@@ -1,6 +1,11 @@
 import { createViewBox } from '../../geometry';
 import { traceBand, traceCurve, traceEllipse, traceShape } from '../../paths';
-import { defineLandmarks, placeAlong, placeBetween, placeFrom } from '../../placements';
+import {
+  defineLandmarks,
+  placePointAlong,
+  placePointBetween,
+  placePointFrom,
+} from '../../placements';
 import type { Layer, Plate } from '../../types';
 
 const OUTLINE = `104,-25 108,15 112,48 114,76 116,102 111,135 107,175 111,218 123,265 133,320 135,365
@@ -75,16 +80,20 @@ export function createLegBackPlate(): Plate {
     landmarks,
     scales: { leg },
     placements: {
-      BL40: placeBetween(landmarks.innerTendon, landmarks.outerTendon, [1, 2], {
+      BL40: placePointBetween(landmarks.innerTendon, landmarks.outerTendon, [1, 2], {
         posture: 'Bend your knee a little to feel the tendons at each end of the crease.',
       }),
-      BL57: placeAlong(leg, 8, {
+      BL57: placePointAlong(leg, 8, {
         landmarks: [landmarks.calf],
         posture: 'Lift your heel to show the notch below the muscle.',
       }),
-      '77.01': placeFrom(landmarks.sole, [{ scale: leg, cun: 3.5, toward: 'up', wording: 'up' }], {
-        landmarks: [landmarks.achillesTendon],
-      }),
+      '77.01': placePointFrom(
+        landmarks.sole,
+        [{ scale: leg, cun: 3.5, toward: 'up', wording: 'up' }],
+        {
+          landmarks: [landmarks.achillesTendon],
+        },
+      ),
     },
   };
 }

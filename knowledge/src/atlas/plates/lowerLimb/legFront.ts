@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceBand, traceCurve, traceShape, transformLayers, transformPath } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAlong, placePointAt, placePointFrom } from '../../placements';
 import type { Layer, Plate, Point } from '../../types';
 import { createToeSurfaceLayers, TOE_OUTLINE } from './toeArtwork';
 
@@ -87,20 +87,20 @@ export function createLegFrontPlate(): Plate {
     landmarks,
     scales: { front, outer },
     placements: {
-      ST35: placeAt(
+      ST35: placePointAt(
         landmarks.outerDimple,
         'In the outer of the two dimples below the kneecap.',
         belowKneecap,
       ),
-      'EX-LE4': placeAt(
+      'EX-LE4': placePointAt(
         landmarks.innerDimple,
         'In the inner of the two dimples below the kneecap.',
         belowKneecap,
       ),
-      ST36: placeAlong(front, 3, besideRidge),
-      ST37: placeAlong(front, 6, besideRidge),
-      ST40: placeAlong(outer, 8, besideRidge),
-      '77.08': placeFrom(
+      ST36: placePointAlong(front, 3, besideRidge),
+      ST37: placePointAlong(front, 6, besideRidge),
+      ST40: placePointAlong(outer, 8, besideRidge),
+      '77.08': placePointFrom(
         landmarks.outerDimple,
         [{ scale: front, cun: 3, toward: landmarks.shinEdge, wording: 'down' }],
         { landmarks: [landmarks.shinEdge] },

@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { transformLayers } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAlong, placePointAt, placePointFrom } from '../../placements';
 import type { Plate } from '../../types';
 import { createInnerLegLayers, INNER_ANKLE_LANDMARKS } from './innerLegArtwork';
 import { transformToLegPlate } from './legProfileArtwork';
@@ -35,7 +35,7 @@ export function createLegInnerPlate(): Plate {
     landmarks,
     scales: { shin, ankleToKneecap },
     placements: {
-      LR8: placeAt(
+      LR8: placePointAt(
         landmarks.kneeCreaseEnd,
         'At the inner end of the knee crease, in front of the hamstring tendons.',
         {
@@ -43,26 +43,26 @@ export function createLegInnerPlate(): Plate {
           posture: 'Bend your knee well to see where the crease ends.',
         },
       ),
-      SP9: placeAt(
+      SP9: placePointAt(
         landmarks.shinHollow,
         'In the hollow where the back edge of the shin bone flares out below the knee.',
         behindShin,
       ),
-      '77.17': placeFrom(
+      '77.17': placePointFrom(
         landmarks.kneeJoint,
         [{ scale: shin, cun: 2.5, toward: landmarks.shinHollow, wording: 'down and back' }],
         { landmarks: [landmarks.shinHollow], posture: 'Bend your knee to feel the joint.' },
       ),
-      '77.18': placeAlong(shinDownward, 1.5, behindShin),
-      SP8: placeAlong(shinDownward, 3, behindShin),
-      LR5: placeAlong(ankleToKneecap, 5),
-      KI7: placeFrom(
+      '77.18': placePointAlong(shinDownward, 1.5, behindShin),
+      SP8: placePointAlong(shinDownward, 3, behindShin),
+      LR5: placePointAlong(ankleToKneecap, 5),
+      KI7: placePointFrom(
         landmarks.ankleHollow,
         [{ scale: shin, cun: 2, toward: landmarks.achillesEdge, wording: 'up' }],
         { landmarks: [landmarks.achillesEdge] },
       ),
-      SP6: placeAlong(shin, 3, behindShin),
-      '77.21': placeAlong(shin, 3, behindShin),
+      SP6: placePointAlong(shin, 3, behindShin),
+      '77.21': placePointAlong(shin, 3, behindShin),
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createViewBox, mirrorPoint, type Transform } from '../../geometry';
 import { transformLayers } from '../../paths';
-import { defineLandmarks, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAt, placePointFrom } from '../../placements';
 import type { Plate } from '../../types';
 import { transformToLegPlate } from './legProfileArtwork';
 import { createOuterLegLayers, OUTER_ANKLE } from './outerLegArtwork';
@@ -32,12 +32,12 @@ export function createLegOuterPlate(): Plate {
     landmarks,
     scales: { leg },
     placements: {
-      GB34: placeAt(
+      GB34: placePointAt(
         landmarks.fibulaHollow,
         'In the soft hollow in front of and below the head of the fibula.',
         { landmarks: [landmarks.fibulaHead] },
       ),
-      '77.22': placeFrom(
+      '77.22': placePointFrom(
         landmarks.outerDimple,
         [
           { scale: leg, cun: 3, toward: landmarks.shinEdge, wording: 'down' },
@@ -45,7 +45,7 @@ export function createLegOuterPlate(): Plate {
         ],
         { landmarks: [landmarks.fibula] },
       ),
-      GB39: placeFrom(
+      GB39: placePointFrom(
         landmarks.outerAnkle,
         [{ scale: leg, cun: 3, toward: landmarks.fibulaEdge, wording: 'up' }],
         { landmarks: [landmarks.fibulaEdge] },

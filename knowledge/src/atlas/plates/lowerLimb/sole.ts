@@ -1,6 +1,6 @@
 import { createViewBox, mirrorPoint } from '../../geometry';
 import { traceCurve, traceEllipse, traceShape, transformLayers } from '../../paths';
-import { defineLandmarks, placeBetween } from '../../placements';
+import { defineLandmarks, placePointBetween } from '../../placements';
 import type { Layer, Plate } from '../../types';
 import { TOE_OUTLINE } from './toeArtwork';
 
@@ -65,7 +65,7 @@ export function createSolePlate(): Plate {
     // An approximate width that only sizes the halo.
     scales: { ballWidth: { from: landmarks.innerBall, to: landmarks.outerBall, cun: 4 } },
     placements: {
-      KI1: placeBetween(landmarks.secondWeb, landmarks.heel, [1, 3], {
+      KI1: placePointBetween(landmarks.secondWeb, landmarks.heel, [1, 3], {
         posture: 'Curl your toes to deepen the hollow.',
       }),
     },

@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceCurve, traceShape, transformLayers } from '../../paths';
-import { defineLandmarks, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAt, placePointFrom } from '../../placements';
 import type { Landmark, Layer, Placement, Plate, Point } from '../../types';
 import { createHandBackSurfaceLayers } from '../upperLimb/handArtwork';
 import { createHangingHandTransform, traceHandAndForearm } from './hangingHandArtwork';
@@ -66,7 +66,9 @@ export function createThighFrontPlate(): Plate {
   });
   const thigh = { from: landmarks.kneecapTop, to: landmarks.pubicLevel, cun: 18 };
   const placeAboveKneecap = (corner: Landmark, toward: Landmark): Placement =>
-    placeFrom(corner, [{ scale: thigh, cun: 2, toward, wording: 'up' }], { landmarks: [toward] });
+    placePointFrom(corner, [{ scale: thigh, cun: 2, toward, wording: 'up' }], {
+      landmarks: [toward],
+    });
 
   return {
     id: 'thigh-front',
@@ -80,12 +82,12 @@ export function createThighFrontPlate(): Plate {
     placements: {
       ST34: placeAboveKneecap(landmarks.outerCorner, landmarks.tendonEdge),
       SP10: placeAboveKneecap(landmarks.innerCorner, landmarks.innerMuscle),
-      'EX-LE2': placeAt(
+      'EX-LE2': placePointAt(
         landmarks.kneecapHollow,
         'In the hollow just above the middle of the kneecap.',
         { landmarks: [landmarks.kneecap] },
       ),
-      '88.17': placeFrom(
+      '88.17': placePointFrom(
         landmarks.fingertip,
         [{ scale: thigh, cun: 3, toward: 'right', wording: 'round to the front' }],
         { posture: 'Stand straight to find it.' },

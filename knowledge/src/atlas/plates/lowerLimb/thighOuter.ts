@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceBand, traceCurve, traceShape, transformPath } from '../../paths';
-import { defineLandmarks, placeAt, placeBetween } from '../../placements';
+import { defineLandmarks, placePointAt, placePointBetween } from '../../placements';
 import type { Layer, Plate, Point } from '../../types';
 import { createHangingHandTransform, traceHandAndForearm } from './hangingHandArtwork';
 
@@ -66,12 +66,12 @@ export function createThighOuterPlate(): Plate {
     landmarks,
     scales: { thigh: { from: landmarks.hipBone, to: landmarks.kneeSide, cun: 19 } },
     placements: {
-      GB31: placeAt(
+      GB31: placePointAt(
         landmarks.fingertip,
         'Under the tip of your middle finger, just behind the firm band.',
         { landmarks: [landmarks.band] },
       ),
-      '88.25': placeBetween(landmarks.hipBone, landmarks.kneeSide, [1, 2]),
+      '88.25': placePointBetween(landmarks.hipBone, landmarks.kneeSide, [1, 2]),
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createTransform, createViewBox } from '../../geometry';
 import { traceBand, traceCurve, traceEllipse, traceShape, transformLayers } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAlong, placePointAt, placePointFrom } from '../../placements';
 import type { Layer, Plate } from '../../types';
 import { createPalmSurfaceLayers, HAND_OUTLINE, WRIST_CENTRE } from './handArtwork';
 
@@ -90,14 +90,14 @@ export function createForearmInnerPlate(): Plate {
     landmarks,
     scales: { centre, radial, ulnar },
     placements: {
-      HT6: placeAlong(ulnar, 0.5, besideUlnarTendon),
-      HT7: placeAt(
+      HT6: placePointAlong(ulnar, 0.5, besideUlnarTendon),
+      HT7: placePointAt(
         landmarks.wristCreaseUlnar,
         'On the wrist crease, just inside the tendon on the little-finger side.',
         besideUlnarTendon,
       ),
-      HT5: placeAlong(ulnar, 1, besideUlnarTendon),
-      HT3: placeAt(
+      HT5: placePointAlong(ulnar, 1, besideUlnarTendon),
+      HT3: placePointAt(
         landmarks.elbowCreaseUlnar,
         'At the inner end of the elbow crease, just in front of the inner elbow bone.',
         {
@@ -105,7 +105,7 @@ export function createForearmInnerPlate(): Plate {
           posture: 'Bend your elbow to see where the crease ends.',
         },
       ),
-      LU5: placeAt(
+      LU5: placePointAt(
         landmarks.elbowCreaseRadial,
         'On the elbow crease, on the thumb side of the biceps tendon.',
         {
@@ -113,20 +113,20 @@ export function createForearmInnerPlate(): Plate {
           posture: 'Bend your elbow a little to raise the tendon.',
         },
       ),
-      LU6: placeAlong(radial, 7),
-      LU7: placeFrom(
+      LU6: placePointAlong(radial, 7),
+      LU7: placePointFrom(
         landmarks.wristEdge,
         [{ scale: radial, cun: 1.5, toward: landmarks.radialEdge, wording: 'up the thumb side' }],
         { landmarks: [landmarks.radialStyloid] },
       ),
-      LU9: placeAt(
+      LU9: placePointAt(
         landmarks.wristCreaseRadial,
         'On the wrist crease, just inside the thumb tendon.',
         { landmarks: [landmarks.thumbTendon] },
       ),
-      PC4: placeAlong(centre, 5, { posture: betweenTendons.posture }),
-      PC6: placeAlong(centre, 2, betweenTendons),
-      PC7: placeAt(
+      PC4: placePointAlong(centre, 5, { posture: betweenTendons.posture }),
+      PC6: placePointAlong(centre, 2, betweenTendons),
+      PC7: placePointAt(
         landmarks.wristCrease,
         'On the wrist crease, between the two central tendons.',
         betweenTendons,

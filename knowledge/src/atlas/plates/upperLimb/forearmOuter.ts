@@ -1,6 +1,6 @@
 import { createTransform, createViewBox } from '../../geometry';
 import { traceCurve, traceShape, transformLayers } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt } from '../../placements';
+import { defineLandmarks, placePointAlong, placePointAt } from '../../placements';
 import type { Layer, Plate } from '../../types';
 import {
   BENT_ARM_OUTLINE,
@@ -57,14 +57,14 @@ export function createForearmOuterPlate(): Plate {
     landmarks,
     scales: { centre, radial },
     placements: {
-      LI10: placeAlong(radial, 2),
-      LI11: placeAt(
+      LI10: placePointAlong(radial, 2),
+      LI11: placePointAt(
         landmarks.elbowCreaseEnd,
         'At the outer end of the elbow crease, in front of the outer elbow bone.',
         { landmarks: [landmarks.outerElbowBone] },
       ),
-      TE5: placeAlong(centre, 2, betweenBones),
-      TE6: placeAlong(centre, 3, betweenBones),
+      TE5: placePointAlong(centre, 2, betweenBones),
+      TE6: placePointAlong(centre, 3, betweenBones),
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createTransform, createViewBox } from '../../geometry';
 import { traceCurve, traceEllipse, traceShape, transformLayers } from '../../paths';
-import { defineLandmarks, placeAlong } from '../../placements';
+import { defineLandmarks, placePointAlong } from '../../placements';
 import type { Layer, Plate } from '../../types';
 import {
   BENT_ARM_OUTLINE,
@@ -53,9 +53,9 @@ export function createForearmUlnarPlate(): Plate {
     landmarks,
     scales: { fromWrist, fromElbow },
     placements: {
-      '33.10': placeAlong(fromWrist, 3, options),
-      '33.11': placeAlong(fromWrist, 6, options),
-      '33.12': placeAlong(fromElbow, 1.5, options),
+      '33.10': placePointAlong(fromWrist, 3, options),
+      '33.11': placePointAlong(fromWrist, 6, options),
+      '33.12': placePointAlong(fromElbow, 1.5, options),
     },
   };
 }

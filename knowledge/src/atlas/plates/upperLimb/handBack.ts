@@ -3,10 +3,10 @@ import { traceCurve } from '../../paths';
 import {
   combinePlacements,
   defineLandmarks,
-  placeAt,
-  placeBetween,
-  placeEvenly,
-  placeFrom,
+  placePointAt,
+  placePointBetween,
+  placeDotsEvenly,
+  placePointFrom,
 } from '../../placements';
 import type { Landmark, Placement, Plate } from '../../types';
 import {
@@ -44,11 +44,11 @@ export function createHandBackPlate(): Plate {
     wristEdge: ['wrist crease', 227, 345],
   });
   const placeInGap = (knuckles: Landmark, toward: Landmark, cun: number): Placement =>
-    placeFrom(knuckles, [{ scale: THUMB_WIDTH, cun, toward, wording: 'towards the wrist' }], {
+    placePointFrom(knuckles, [{ scale: THUMB_WIDTH, cun, toward, wording: 'towards the wrist' }], {
       posture: LOOSE_FIST,
     });
   const placeOnHandEdge = (cun: number): Placement =>
-    placeFrom(landmarks.wristEdge, [
+    placePointFrom(landmarks.wristEdge, [
       {
         scale: THUMB_WIDTH,
         cun,
@@ -72,21 +72,21 @@ export function createHandBackPlate(): Plate {
     landmarks,
     scales: { thumb: THUMB_WIDTH },
     placements: {
-      LI4: placeBetween(landmarks.indexKnuckle, landmarks.indexBoneBase, [1, 2]),
-      LI5: placeAt(
+      LI4: placePointBetween(landmarks.indexKnuckle, landmarks.indexBoneBase, [1, 2]),
+      LI5: placePointAt(
         landmarks.snuffbox,
         'At the wrist, in the hollow between the two thumb tendons.',
         { posture: 'Lift your thumb to deepen the hollow.' },
       ),
-      LU11: placeAt(
+      LU11: placePointAt(
         landmarks.thumbNailCorner,
         'Just beside the base of the thumbnail, at the corner away from the fingers.',
       ),
-      SI1: placeAt(
+      SI1: placePointAt(
         landmarks.littleNailCorner,
         'Just beside the base of the little fingernail, at its outer corner.',
       ),
-      SI3: placeAt(
+      SI3: placePointAt(
         landmarks.handEdgeHollow,
         'In the dip on the edge of the hand, on the wrist side of the little-finger knuckle.',
         {
@@ -94,12 +94,12 @@ export function createHandBackPlate(): Plate {
           posture: LOOSE_FIST,
         },
       ),
-      TE3: placeAt(
+      TE3: placePointAt(
         landmarks.fourthGap,
         'In the dip between the bones, on the wrist side of the ring and little knuckles.',
         { landmarks: [fourthKnuckleGap], posture: LOOSE_FIST },
       ),
-      TE4: placeAt(
+      TE4: placePointAt(
         fourthGapAtWrist,
         'On the wrist crease, on the little-finger side of the finger tendons.',
         { landmarks: [landmarks.fingerTendons] },
@@ -107,7 +107,7 @@ export function createHandBackPlate(): Plate {
       '22.08': placeOnHandEdge(2.5),
       '22.09': placeOnHandEdge(1.5),
       '22.03': placeInGap(secondKnuckleGap, secondGapAtWrist, 0.5),
-      '22.04': placeFrom(
+      '22.04': placePointFrom(
         landmarks.boneJunction,
         [
           {
@@ -119,7 +119,7 @@ export function createHandBackPlate(): Plate {
         ],
         { landmarks: [landmarks.thumbWeb], posture: LOOSE_FIST },
       ),
-      '22.05': placeAt(
+      '22.05': placePointAt(
         landmarks.boneJunction,
         'Back from the thumb web, in the angle where the thumb and index-finger bones meet.',
         {
@@ -130,12 +130,12 @@ export function createHandBackPlate(): Plate {
       '22.06': placeInGap(fourthKnuckleGap, fourthGapAtWrist, 0.5),
       '22.07': placeInGap(fourthKnuckleGap, fourthGapAtWrist, 1.5),
       'EX-UE7': combinePlacements([
-        placeBetween(secondGapAtWrist, { ...secondKnuckleGap, label: 'knuckles' }, [1, 2]),
-        placeBetween(fourthGapAtWrist, { ...fourthKnuckleGap, label: 'knuckles' }, [1, 2]),
+        placePointBetween(secondGapAtWrist, { ...secondKnuckleGap, label: 'knuckles' }, [1, 2]),
+        placePointBetween(fourthGapAtWrist, { ...fourthKnuckleGap, label: 'knuckles' }, [1, 2]),
       ]),
       'EX-UE8': placeInGap(secondKnuckleGap, secondGapAtWrist, 0.5),
-      '11.06': placeBetween(landmarks.ringMiddleJoint, landmarks.ringEndJoint, [1, 2]),
-      '11.24': placeEvenly(landmarks.thumbJoint, landmarks.thumbKnuckle, 2),
+      '11.06': placePointBetween(landmarks.ringMiddleJoint, landmarks.ringEndJoint, [1, 2]),
+      '11.24': placeDotsEvenly(landmarks.thumbJoint, landmarks.thumbKnuckle, 2),
     },
   };
 }

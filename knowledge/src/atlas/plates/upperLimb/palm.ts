@@ -1,6 +1,12 @@
 import { createViewBox } from '../../geometry';
 import { traceCurve } from '../../paths';
-import { defineLandmarks, placeAt, placeBetween, placeEvenly, placeFrom } from '../../placements';
+import {
+  defineLandmarks,
+  placePointAt,
+  placePointBetween,
+  placeDotsEvenly,
+  placePointFrom,
+} from '../../placements';
 import type { Placement, Plate } from '../../types';
 import {
   createPalmSurfaceLayers,
@@ -32,11 +38,11 @@ export function createPalmPlate(): Plate {
   });
   const wording = 'towards the wrist';
   const placeFromWeb = (cun: number): Placement =>
-    placeFrom(landmarks.thumbWeb, [
+    placePointFrom(landmarks.thumbWeb, [
       { scale: THUMB_WIDTH, cun, toward: landmarks.boneJunction, wording },
     ]);
   const placeOnThumbBone = (cun: number): Placement =>
-    placeFrom(landmarks.thumbBoneHead, [
+    placePointFrom(landmarks.thumbBoneHead, [
       { scale: THUMB_WIDTH, cun, toward: landmarks.thumbBoneEnd, wording },
     ]);
   const { indexJoint, middleJoint, ringJoint, littleJoint } = landmarks;
@@ -55,7 +61,7 @@ export function createPalmPlate(): Plate {
     landmarks,
     scales: { thumb: THUMB_WIDTH },
     placements: {
-      PC8: placeAt(
+      PC8: placePointAt(
         landmarks.secondGap,
         'In the gap between the index and middle-finger bones, on the wrist side of the knuckles.',
         {
@@ -63,7 +69,7 @@ export function createPalmPlate(): Plate {
           posture: 'Curl your fingers: the middle fingertip lands on the spot.',
         },
       ),
-      HT8: placeAt(
+      HT8: placePointAt(
         landmarks.fourthGap,
         'In the gap between the ring and little-finger bones, on the wrist side of the knuckles.',
         {
@@ -71,13 +77,13 @@ export function createPalmPlate(): Plate {
           posture: 'Curl your fingers: the little fingertip lands on the spot.',
         },
       ),
-      LU10: placeBetween(landmarks.thumbKnuckle, landmarks.thumbBoneBase, [1, 2]),
+      LU10: placePointBetween(landmarks.thumbKnuckle, landmarks.thumbBoneBase, [1, 2]),
       'EX-UE10': {
-        ...placeAt(indexJoint, 'One spot on each finger, at the centre of its middle crease.'),
+        ...placePointAt(indexJoint, 'One spot on each finger, at the centre of its middle crease.'),
         dots: [indexJoint, middleJoint, ringJoint, littleJoint].map(({ position }) => position),
       },
-      '11.17': placeEvenly(landmarks.indexMiddleCrease, landmarks.indexBaseCrease, 2),
-      '11.27': placeEvenly(landmarks.thumbCrease, landmarks.thumbBaseCrease, 5),
+      '11.17': placeDotsEvenly(landmarks.indexMiddleCrease, landmarks.indexBaseCrease, 2),
+      '11.27': placeDotsEvenly(landmarks.thumbCrease, landmarks.thumbBaseCrease, 5),
       '22.01': placeFromWeb(1),
       '22.02': placeFromWeb(2),
       '22.11': {

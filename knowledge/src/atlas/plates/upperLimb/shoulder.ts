@@ -1,6 +1,6 @@
 import { createViewBox } from '../../geometry';
 import { traceCurve, traceShape } from '../../paths';
-import { defineLandmarks, placeAlong, placeAt, placeFrom } from '../../placements';
+import { defineLandmarks, placePointAlong, placePointAt, placePointFrom } from '../../placements';
 import type { Layer, Plate } from '../../types';
 
 const TRUNK = `76,480 90,410 89,360 76,300 62,235 58,178 68,128 90,88 112,56 120,22 116,-20!
@@ -69,18 +69,18 @@ export function createShoulderPlate(): Plate {
     landmarks,
     scales: { upperArm },
     placements: {
-      LI14: placeAlong(upperArm, 7, { landmarks: [landmarks.deltoidTip] }),
-      LI15: placeAt(
+      LI14: placePointAlong(upperArm, 7, { landmarks: [landmarks.deltoidTip] }),
+      LI15: placePointAt(
         landmarks.frontHollow,
         'In the front one of the two hollows under the bony tip of the shoulder.',
         belowShoulderTip,
       ),
-      TE14: placeAt(
+      TE14: placePointAt(
         landmarks.backHollow,
         'In the back one of the two hollows under the bony tip of the shoulder.',
         belowShoulderTip,
       ),
-      '44.06': placeFrom(landmarks.shoulderTip, [
+      '44.06': placePointFrom(landmarks.shoulderTip, [
         { scale: upperArm, cun: 2.5, toward: landmarks.deltoidTip, wording: 'down the arm' },
       ]),
     },
