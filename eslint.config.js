@@ -42,8 +42,6 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: {
       ...typescriptEslint.configs.recommended.at(-1).rules,
-      // require() defers content and screens until first use.
-      '@typescript-eslint/no-require-imports': 'off',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/consistent-type-imports': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: restrictedZones }],
@@ -70,6 +68,8 @@ module.exports = defineConfig(
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'node:*'] }] },
   },
+  // require() defers content and screens until first use, and jest.mock factories need it.
+  { rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['**/*.js', ...TEST_FILES],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -72,6 +72,11 @@ describe('mergeBackups', () => {
     ).toHaveLength(2);
   });
 
+  test('keeps the cautions of a person from both devices', () => {
+    const imported = { ...SAMPLE, people: [{ ...SAMPLE.people[0], cautions: ['asthma'] }] };
+    expect(mergeBackups(SAMPLE, imported).people[0].cautions).toEqual(['anticoagulants', 'asthma']);
+  });
+
   test('is idempotent', () => {
     const backupArbitrary = fc
       .tuple(

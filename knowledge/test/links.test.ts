@@ -1,7 +1,7 @@
 import { bodyRegions } from '../src/atlas/bodyRegions';
 import { acupoints } from '../src/library/acupoints';
 import { articles } from '../src/library/articles';
-import { bodySystems, patterns } from '../src/library/conditions';
+import { bodySystems, conditions, patterns } from '../src/library/conditions';
 import { constitutions } from '../src/library/constitutions';
 import { actions, molecules, oils, singleOils } from '../src/library/oils';
 import { books, sources } from '../src/library/sources';
@@ -22,6 +22,12 @@ test.each([
   ['symptoms', 'group', (symptom) => [symptom.group], symptomGroups],
   ['symptoms', 'excludes', (symptom) => symptom.excludes, symptoms],
   ['symptoms', 'implies', (symptom) => symptom.implies ?? [], symptoms],
+  [
+    'conditions',
+    'childConditionId',
+    ({ childConditionId }) => (childConditionId ? [childConditionId] : []),
+    conditions,
+  ],
   ['conditions', 'systemId', (condition) => [condition.systemId], bodySystems],
   ['conditions', 'complaintSymptoms', (condition) => condition.complaintSymptoms, symptoms],
   ['conditions', 'keySymptoms', collectFromPatterns((pattern) => pattern.keySymptoms), symptoms],

@@ -1,5 +1,5 @@
 import { singleOils } from '../src/library/oils';
-import { HEALTHY_ADULT, resolveProfile } from '../src/people/resolveProfile';
+import { HEALTHY_ADULT } from '../src/people/resolveProfile';
 import { buildPlan } from '../src/recipes/buildPlan';
 import { getMaxDilutionPct } from '../src/recipes/limits';
 import { makeRecipe } from '../src/recipes/makeRecipe';
@@ -140,6 +140,20 @@ describe('buildPlan', () => {
     expect(buildPlan(protocol, PREGNANT, 30).cautions).toContain('Authored caution.');
   });
 
+  test('replaces firm massage for a person on blood thinners', () => {
+    const plan = buildPlan(
+      createProtocol({ steps: ['Knead with the knuckles.'] }),
+      { ageYears: 70, cautions: ['anticoagulants'] },
+      30,
+    );
+    expect(plan.steps).toEqual([expect.stringContaining('with no pressure')]);
+  });
+
+  test('replaces the frequency together with the method', () => {
+    const protocol = createProtocol({ method: 'inhalation', frequency: 'Sniff every hour' });
+    expect(buildPlan(protocol, { ageYears: 3, cautions: [] }, 30).frequency).toBe('Once a day');
+  });
+
   test('halves the bath amount for a child', () => {
     const plan = buildPlan(createProtocol({ method: 'bath' }), { ageYears: 8, cautions: [] }, 30);
     expect(plan.steps[0]).toContain('1 teaspoon of the blend');
@@ -178,29 +192,6 @@ describe('the shelf', () => {
     expect(canMakeFromShelf(createProtocol(), { ageYears: 40, cautions }, ownedOilIds)).toBe(
       expected,
     );
-  });
-});
-
-describe('resolveProfile', () => {
-  test('has no profile for a pediatric condition while an adult is selected', () => {
-    expect(
-      resolveProfile({ ageYears: 35, cautions: [] }, { isPediatric: true, cautions: [] }),
-    ).toBeUndefined();
-  });
-
-  test('does not give a child the medical cautions of the selected adult', () => {
-    expect(
-      resolveProfile(PREGNANT, { isPediatric: true, ageYears: 4, cautions: [] })?.cautions,
-    ).toEqual([]);
-  });
-
-  test('takes the lower age and every caution', () => {
-    expect(
-      resolveProfile(
-        { ageYears: 35, cautions: ['pets'] },
-        { isPediatric: false, ageYears: 4, cautions: ['asthma'] },
-      ),
-    ).toEqual({ ageYears: 4, cautions: ['pets', 'asthma'] });
   });
 });
 

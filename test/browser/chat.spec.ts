@@ -176,6 +176,14 @@ test.describe('typed text', () => {
     await expect(getText(page, '1001/1000 characters')).toBeVisible();
   });
 
+  test('is sent together with "Not sure"', async ({ page }) => {
+    await openApp(page, '/find-my-pattern', CANNED);
+    await sendMessage(page, 'headache');
+    await getInput(page).fill('I am pregnant');
+    await finishInterview(page);
+    await expect(getText(page, 'For an adult (pregnancy)')).toBeVisible();
+  });
+
   test('survives a restart', async ({ page }) => {
     await openApp(page, '/chat', SUBSCRIBER);
     await getInput(page).fill('Half a quest');

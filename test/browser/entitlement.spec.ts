@@ -92,3 +92,10 @@ test('a locked oil’s cautions are free to read', async ({ page }) => {
   await page.getByRole('searchbox').fill('wintergreen');
   await expect(getText(page, 'Too hazardous for home use')).toBeVisible();
 });
+
+test('subscribing from a saved chat returns to that chat', async ({ page }) => {
+  await openApp(page, `/chat/${findSampleId('chat')}`, { records: SAMPLE_RECORDS });
+  await tapControl(page, 'Subscribe to continue');
+  await tapControl(page, 'Start 7-day free trial');
+  await expect(page.getByRole('textbox', { name: 'Your message' })).toBeVisible();
+});

@@ -102,6 +102,7 @@ export async function completePainGuide(
 ) {
   await tapControl(page, region, 'radio');
   await tapControl(page, 'Next');
+  await tapControl(page, 'None of these', 'checkbox');
   await tapControl(page, 'Next');
   await page.getByRole('radio', { name: new RegExp(`^${type}`) }).click();
   await tapControl(page, 'Next');

@@ -46,6 +46,24 @@ test('a ticked warning sign shows the urgent-care banner and goes no further', a
   await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
+test('the warning signs cannot be skipped', async ({ page }) => {
+  await openApp(page, '/pain-guide', { hasTrial: true });
+  await tapControl(page, 'Lower back', 'radio');
+  await tapControl(page, 'Next');
+  await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('belly pain for a pregnant person shows the urgent-care banner without a tick', async ({
+  page,
+}) => {
+  await openApp(page, '/pain-guide', {
+    hasTrial: true,
+    person: { name: 'Ana', ageYears: 31, cautions: ['pregnancy'] },
+  });
+  await tapControl(page, 'Lower abdomen', 'radio');
+  await expect(getText(page, 'Ring your maternity unit')).toBeInViewport();
+});
+
 test('pain without a match opens a prefilled chat', async ({ page }) => {
   await openApp(page, '/pain-guide', { hasTrial: true });
   await completePainGuide(page, { region: 'Ankle and foot', type: 'Burning', trigger: null });
@@ -61,15 +79,16 @@ test('Pain Guide works offline', async ({ page, context }) => {
   await expect(getHeading(page, 'Points to press')).toBeVisible();
 });
 
-test('a result is shared as text with its recipe', async ({ page, context }) => {
+test('a result is shared as text with the recipe on screen', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.addInitScript(() => delete Navigator.prototype.share);
   await openApp(page, '/pain-guide', { hasTrial: true });
   await completePainGuide(page);
+  await tapControl(page, '100 ml', 'radio');
   await tapControl(page, 'Share result');
   await getText(page, 'Copied').waitFor();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /For a healthy adult\nOils: .+ drops\)/,
+    /For a healthy adult\nOils: .+ drops\)\.\nAdd to 100 ml/,
   );
 });
 

@@ -1,4 +1,9 @@
-import { MAX_DILUTION_PCT } from '@fragrant-path/knowledge/recipes/limits';
+import { formatCount } from '@fragrant-path/knowledge/formatting';
+import {
+  countDrops,
+  DEFAULT_BOTTLE_ML,
+  MAX_DILUTION_PCT,
+} from '@fragrant-path/knowledge/recipes/limits';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 
 export function describeSkinLimit(oil: Oil): string {
@@ -12,4 +17,9 @@ export function describeSkinLimit(oil: Oil): string {
   const ceilingNote =
     oil.maxDermalPct > MAX_DILUTION_PCT ? ` Our recipes never go above ${MAX_DILUTION_PCT}%.` : '';
   return `${oil.maxDermalPct}%, published by Tisserand and Young.${ceilingNote}`;
+}
+
+export function describeDilutionLimit(maxPct: number): string {
+  if (maxPct === 0) return 'No essential oils';
+  return `At most ${maxPct}%: ${formatCount(countDrops(maxPct, DEFAULT_BOTTLE_ML), 'drop')} in ${DEFAULT_BOTTLE_ML} ml`;
 }

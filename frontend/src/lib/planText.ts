@@ -33,8 +33,7 @@ export function describeMixing({ oils, carrierMl }: Plan): string {
   return `Add to ${carrierMl} ml of a carrier oil, such as jojoba or sunflower, and shake. This is the blend, a ${Number(dilutionPct.toFixed(2))}% dilution.`;
 }
 
-export function formatPlanLines(personalPlan: PersonalPlan | null): string[] {
-  if (!personalPlan) return [];
+export function formatPlanLines(personalPlan: PersonalPlan): string[] {
   const { plan } = personalPlan;
   const recipeLines = [
     `Oils: ${formatList(plan.oils.map(({ name, dropCount }) => `${name} (${formatCount(dropCount, 'drop')})`))}.`,
@@ -46,6 +45,7 @@ export function formatPlanLines(personalPlan: PersonalPlan | null): string[] {
   return [
     '',
     `For ${describeRecipient(personalPlan)}`,
+    ...(personalPlan.warnings ?? []),
     ...(plan.oils.length > 0 ? recipeLines : ['No oil recipe suits this person.']),
     `Points: ${formatList(plan.acupoints.map(({ name }) => name)) || 'none'}.`,
     ...plan.leftOut.map(({ name, reason }) => `Left out: ${name}. ${reason}`),
@@ -54,6 +54,12 @@ export function formatPlanLines(personalPlan: PersonalPlan | null): string[] {
   ];
 }
 
-export function formatPatternHeading({ conditionName, name, chineseName }: SavedPattern): string {
-  return `${conditionName}: ${name} (${chineseName})`;
+export function formatPatternLines(pattern: SavedPattern, evidenceLines: string[]): string[] {
+  return [
+    `${pattern.conditionName}: ${pattern.name} (${pattern.chineseName})`,
+    ...evidenceLines,
+    '',
+    ...pattern.seeDoctor,
+    ...(pattern.medicineNote ? [pattern.medicineNote] : []),
+  ];
 }

@@ -1,6 +1,7 @@
 import type { ConditionPattern } from '@fragrant-path/knowledge/library/conditions';
+import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
+import { listPersonalWarnings } from '@fragrant-path/knowledge/people/listPersonalWarnings';
 import {
-  isAboutUnlistedChild,
   resolveProfile,
   type ProfileContext,
 } from '@fragrant-path/knowledge/people/resolveProfile';
@@ -25,11 +26,12 @@ export function buildPersonalPlan(
 ): PersonalPlan | null {
   const profile = resolveProfile(person, context);
   if (!profile) return null;
-  const isForPerson =
-    person?.ageYears === profile.ageYears && !isAboutUnlistedChild(person, context);
+  const warnings = context.condition && listPersonalWarnings(context.condition, profile);
+  const isForPerson = person?.ageYears === profile.ageYears;
   return {
     personName: isForPerson ? person.name : null,
     plan: buildPlan(protocol, profile, bottleMl, substitutions),
+    warnings: warnings?.length ? warnings : undefined,
   };
 }
 
@@ -47,7 +49,7 @@ export function toPatternLink({ id, name, condition }: ConditionPattern): Patter
 export function toSavedPattern(
   pattern: ConditionPattern,
   person: Person | undefined,
-  context: ProfileContext,
+  stated?: StatedProfile,
 ): SavedPattern {
   return {
     ...toPatternLink(pattern),
@@ -55,6 +57,9 @@ export function toSavedPattern(
     explanation: pattern.explanation,
     seeDoctor: pattern.condition.seeDoctor,
     medicineNote: pattern.condition.medicineNote,
-    personalPlan: buildPersonalPlan(pattern.protocol, person, context),
+    personalPlan: buildPersonalPlan(pattern.protocol, person, {
+      condition: pattern.condition,
+      stated,
+    }),
   };
 }

@@ -13,7 +13,12 @@ const recordBaseSchema = z.object({
   title: z.string(),
 });
 
-export const personalPlanSchema = z.object({ personName: z.string().nullable(), plan: planSchema });
+export const personalPlanSchema = z.object({
+  personName: z.string().nullable(),
+  plan: planSchema,
+  /** Medical warnings that apply to this person only. */
+  warnings: z.array(z.string()).optional(),
+});
 export type PersonalPlan = z.infer<typeof personalPlanSchema>;
 
 const patternLinkSchema = z.object({

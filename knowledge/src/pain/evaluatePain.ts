@@ -10,6 +10,9 @@ const TRIGGER_WEIGHT = 2;
 // A required trigger names a cause, such as an injury, which outweighs two aggravating factors.
 const REQUIRED_TRIGGER_BONUS = 3;
 
+/** The warning signs that pregnancy alone satisfies. */
+export const PREGNANCY_SIGN_IDS = ['pregnancy-abdominal-pain', 'pre-eclampsia-risk'];
+
 export interface PainSelection {
   regionId: string;
   type: PainType;

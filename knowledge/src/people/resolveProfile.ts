@@ -2,50 +2,59 @@ import { removeDuplicates } from '../arrays';
 import { isPediatric } from '../library/conditions';
 import type { Condition } from '../schemas/condition';
 import type { Profile } from '../schemas/plan';
-import type { Caution } from '../taxonomy';
+import type { StatedProfile } from './extractStatedProfile';
 
 export const ADULT_AGE_YEARS = 18;
 export const HEALTHY_ADULT: Profile = { ageYears: ADULT_AGE_YEARS, cautions: [] };
 
-/** What a condition or a conversation says about the person, apart from who is selected. */
+/** What is known about the recipient of a protocol, apart from the selected person. */
 export interface ProfileContext {
-  isPediatric: boolean;
-  ageYears?: number;
-  cautions: Caution[];
+  condition?: Condition;
+  /** The age and cautions that the user typed. */
+  stated?: StatedProfile;
 }
 
-export const EMPTY_PROFILE_CONTEXT: ProfileContext = { isPediatric: false, cautions: [] };
-
-export function getConditionContext(condition: Condition): ProfileContext {
-  return { isPediatric: isPediatric(condition), cautions: condition.assumedCautions };
+export function isChild({ ageYears = ADULT_AGE_YEARS }: { ageYears?: number } = {}): boolean {
+  return ageYears < ADULT_AGE_YEARS;
 }
 
-/** True if the context is about a child while an adult, or nobody, is selected. */
-export function isAboutUnlistedChild(
+/** True if the recipient may be a child other than the selected person, so that the user must give the age. */
+export function needsAgeInput(
   person: Profile | undefined,
-  context: ProfileContext,
+  { condition, stated }: ProfileContext,
 ): boolean {
-  const isAboutChild = context.isPediatric || (context.ageYears ?? Infinity) < ADULT_AGE_YEARS;
-  return isAboutChild && (person ?? HEALTHY_ADULT).ageYears >= ADULT_AGE_YEARS;
+  return isChild(stated) || (condition !== undefined && isPediatric(condition) && !isChild(person));
 }
 
 /**
  * Combines the selected person with the context, taking the lower age and every caution.
- * Returns undefined if the context is about a child whose age is unknown.
+ * Returns undefined while a required age is unknown.
  */
 export function resolveProfile(
   person: Profile | undefined,
   context: ProfileContext,
 ): Profile | undefined {
+  const { condition, stated } = context;
   const selected = person ?? HEALTHY_ADULT;
-  const isUnlistedChild = isAboutUnlistedChild(person, context);
-  if (isUnlistedChild && context.ageYears === undefined) return undefined;
-  // The child shares the selected adult's home, but none of their medical cautions.
+  const statedAgeYears = stated?.isAgeAssumed ? undefined : stated?.ageYears;
+  if (statedAgeYears === undefined && needsAgeInput(person, context)) return undefined;
+
+  const ageYears = Math.min(selected.ageYears, statedAgeYears ?? Infinity);
+  // Only a pediatric condition proves that the recipient is not the selected adult: a message can merely mention a child.
+  const isOtherRecipient =
+    condition !== undefined &&
+    isPediatric(condition) &&
+    isChild({ ageYears }) &&
+    !isChild(selected);
   const selectedCautions = selected.cautions.filter(
-    (caution) => !isUnlistedChild || caution === 'pets',
+    (caution) => !isOtherRecipient || caution === 'pets',
   );
   return {
-    ageYears: Math.min(selected.ageYears, context.ageYears ?? Infinity),
-    cautions: removeDuplicates([...selectedCautions, ...context.cautions]),
+    ageYears,
+    cautions: removeDuplicates([
+      ...selectedCautions,
+      ...(condition?.assumedCautions ?? []),
+      ...(stated?.cautions ?? []),
+    ]),
   };
 }

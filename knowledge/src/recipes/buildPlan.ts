@@ -1,7 +1,7 @@
-import { sumBy } from '../arrays';
+import { sortDescending, sumBy } from '../arrays';
 import { formatAcupointName } from '../formatting';
 import { acupoints } from '../library/acupoints';
-import { actions, singleOils } from '../library/oils';
+import { singleOils } from '../library/oils';
 import type { SingleOil } from '../schemas/oil';
 import type { LeftOut, Plan, Profile } from '../schemas/plan';
 import type { Protocol } from '../schemas/protocol';
@@ -22,11 +22,10 @@ export type Substitutions = Record<string, string>;
 
 type ResolvedIngredient = Ingredient & { originalOil: SingleOil };
 
-function explainSubstitute(original: SingleOil, substitute: SingleOil): string {
-  const [sharedEffect] = original.effects.filter(({ actionId }) =>
-    substitute.effects.some((effect) => effect.actionId === actionId),
+function getSharedActionIds(oils: SingleOil[], actionIds: string[]): string[] {
+  return actionIds.filter((id) =>
+    oils.every(({ effects }) => effects.some(({ actionId }) => actionId === id)),
   );
-  return `In place of ${original.name}. Alike in nature and action: ${actions.getById(sharedEffect.actionId).name}.`;
 }
 
 /** Applies the user's valid substitutions, and the best substitute for any other unsuitable oil. */
@@ -47,10 +46,23 @@ function resolveIngredients(
       ({ id }) => !usedOilIds.has(id),
     );
     const requestedOil = candidates.find(({ id }) => id === requestedOilId);
-    const oil = requestedOil ?? (needsSubstitute ? candidates[0] : undefined);
+    // An action that the other oils have too is the likeliest reason for the original's place in the protocol.
+    const otherActionIds = ingredients
+      .filter((other) => other !== ingredient)
+      .flatMap((other) => other.oil.effects.map(({ actionId }) => actionId));
+    const [bestOil] = sortDescending(
+      candidates,
+      (candidate) => getSharedActionIds([originalOil, candidate], otherActionIds).length,
+    );
+    const oil = requestedOil ?? (needsSubstitute ? bestOil : undefined);
     if (!oil) return { ...ingredient, originalOil };
     usedOilIds.add(oil.id);
-    return { ...ingredient, originalOil, oil, reason: explainSubstitute(originalOil, oil) };
+    return {
+      ...ingredient,
+      originalOil,
+      oil,
+      reason: `In place of ${originalOil.name}, which it resembles in nature and action.`,
+    };
   });
 }
 
@@ -92,7 +104,7 @@ export function buildPlan(
       name: formatAcupointName(acupoint),
     })),
     leftOut: [...listReplacedOils(ingredients, profile), ...recipe.leftOut],
-    frequency: protocol.frequency,
+
     duration: protocol.duration,
     unsuitableFor: listUnsuitableGroups([
       ...recipeOils,

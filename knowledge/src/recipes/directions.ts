@@ -8,6 +8,7 @@ import { isSuitable, type Screenable } from './screening';
 export interface Directions {
   method: Method;
   steps: string[];
+  frequency: string;
   cautions: string[];
   /** The restrictions of the method and body areas in `steps`. */
   restrictions: Screenable[];
@@ -17,12 +18,15 @@ const MIN_FULL_AMOUNT_AGE_YEARS = 15;
 
 const NO_RESTRICTION: Screenable = { avoid: [] };
 const INHALATION_RESTRICTION: Screenable = { minAgeYears: 6, avoid: ['asthma'] };
+const FIRM_PRESSURE_RESTRICTION: Screenable = { avoid: ['pregnancy', 'anticoagulants'] };
+const FIRM_PRESSURE_PATTERN = /\b(firm|knuckle|fist|knead|squeez|pinch|pummel|brisk|vigorous)/i;
 const AREA_RESTRICTIONS: Partial<Record<ApplicationArea, Screenable>> = {
   face: { minAgeYears: 10, avoid: ['asthma'] },
   // A small child's hands go into the mouth and eyes, and oil on the scalp runs onto the face.
   hands: { minAgeYears: 6, avoid: [] },
   scalp: { minAgeYears: 6, avoid: [] },
   chest: { avoid: ['breastfeeding', 'asthma'] },
+  shoulders: { avoid: ['pregnancy'] },
   abdomen: { avoid: ['pregnancy'] },
   'lower-back': { avoid: ['pregnancy'] },
 };
@@ -95,21 +99,30 @@ function formatAreas(areas: ApplicationArea[]): string {
   );
 }
 
-/** Replaces a usage whose method or areas do not suit the person with a light massage elsewhere. */
-function screenUsage(usage: Usage, profile: Profile): Pick<Usage, 'method' | 'areas' | 'steps'> {
+function getTechniqueRestrictions({ method, steps }: Usage): Screenable[] {
+  return [
+    method === 'inhalation' ? INHALATION_RESTRICTION : NO_RESTRICTION,
+    FIRM_PRESSURE_PATTERN.test(steps.join(' ')) ? FIRM_PRESSURE_RESTRICTION : NO_RESTRICTION,
+  ];
+}
+
+/** Replaces a usage whose technique or areas do not suit the person with a light application. */
+function screenUsage(usage: Usage, profile: Profile): Usage {
   const suitableAreas = usage.areas.filter((area) => isSuitable(getAreaRestriction(area), profile));
   const skippedAreas = usage.areas.filter((area) => !suitableAreas.includes(area));
-  const isInhalationSkipped =
-    usage.method === 'inhalation' && !isSuitable(INHALATION_RESTRICTION, profile);
-  if (skippedAreas.length === 0 && !isInhalationSkipped) return usage;
+  const isTechniqueSuitable = getTechniqueRestrictions(usage).every((restriction) =>
+    isSuitable(restriction, profile),
+  );
+  if (skippedAreas.length === 0 && isTechniqueSuitable) return usage;
 
   const areas: ApplicationArea[] = suitableAreas.length > 0 ? suitableAreas : ['upper-back'];
   const steps = [
     `Smooth a little of the blend over the ${formatAreas(areas)} lightly, with no pressure or rubbing.`,
   ];
   if (skippedAreas.length > 0) steps.push(`Keep it off the ${formatAreas(skippedAreas)}.`);
-  if (isInhalationSkipped) steps.push('Do not inhale or diffuse these oils.');
-  return { method: 'massage', areas, steps };
+  if (usage.method === 'inhalation') steps.push('Do not inhale or diffuse these oils.');
+  const frequency = usage.method === 'massage' ? usage.frequency : 'Once a day';
+  return { ...usage, method: 'massage', areas, steps, frequency };
 }
 
 export function getDirections(usage: Usage, profile: Profile, recipeOils: SingleOil[]): Directions {
@@ -118,9 +131,16 @@ export function getDirections(usage: Usage, profile: Profile, recipeOils: Single
     ...profile.cautions.map((caution) => PERSONAL_CAUTIONS[caution]),
   ];
   if (recipeOils.length === 0)
-    return { method: usage.method, steps: [], cautions, restrictions: [] };
+    return {
+      method: usage.method,
+      steps: [],
+      frequency: usage.frequency,
+      cautions,
+      restrictions: [],
+    };
 
-  const { method, areas, steps } = screenUsage(usage, profile);
+  const screenedUsage = screenUsage(usage, profile);
+  const { method, areas, steps, frequency } = screenedUsage;
   cautions.push(...METHOD_CAUTIONS[method]);
   if (profile.ageYears < MIN_FULL_AMOUNT_AGE_YEARS) {
     cautions.push('An adult mixes and applies this, with a light touch, and stays with the child.');
@@ -134,10 +154,8 @@ export function getDirections(usage: Usage, profile: Profile, recipeOils: Single
   return {
     method,
     steps: [...describeAmount(method, profile, recipeOils[0]), ...steps],
+    frequency,
     cautions,
-    restrictions: [
-      ...areas.map(getAreaRestriction),
-      method === 'inhalation' ? INHALATION_RESTRICTION : NO_RESTRICTION,
-    ],
+    restrictions: [...areas.map(getAreaRestriction), ...getTechniqueRestrictions(screenedUsage)],
   };
 }

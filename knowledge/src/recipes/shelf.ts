@@ -1,6 +1,6 @@
 import { patterns, type ConditionPattern } from '../library/conditions';
 import { blends, singleOils } from '../library/oils';
-import { getConditionContext, HEALTHY_ADULT, resolveProfile } from '../people/resolveProfile';
+import { HEALTHY_ADULT, resolveProfile } from '../people/resolveProfile';
 import type { Blend, SingleOil } from '../schemas/oil';
 import type { Plan, Profile } from '../schemas/plan';
 import type { Protocol } from '../schemas/protocol';
@@ -47,7 +47,7 @@ export function findShelfRecipes(
         canMakeFromShelf(getBlendProtocol(blend), person ?? HEALTHY_ADULT, ownedOilIds),
       ),
     patterns: patterns.getAll().filter(({ condition, protocol }) => {
-      const profile = resolveProfile(person, getConditionContext(condition));
+      const profile = resolveProfile(person, { condition });
       return profile !== undefined && canMakeFromShelf(protocol, profile, ownedOilIds);
     }),
   };

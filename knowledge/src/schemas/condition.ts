@@ -38,6 +38,10 @@ export const conditionSchema = z.strictObject({
   seeDoctor: z.array(textSchema).min(2),
   /** Present where people take prescribed medicine for the condition. */
   medicineNote: textSchema.optional(),
+  /** Shown above the protocol in pregnancy, where the complaint can then mean something urgent. */
+  pregnancyWarning: textSchema.optional(),
+  /** The pediatric condition whose see-a-doctor advice is shown when a child is selected. */
+  childConditionId: slugSchema.optional(),
   /** Cautions that apply to everyone with the condition, such as pregnancy for morning sickness. */
   assumedCautions: z.array(cautionSchema),
   sex: z.enum(['female', 'male']).optional(),

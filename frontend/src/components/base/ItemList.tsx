@@ -22,6 +22,7 @@ export function ItemList<Item>({
       ItemSeparatorComponent={Divider}
       initialNumToRender={10}
       windowSize={5}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -42,6 +43,8 @@ export function StackScreen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // Without a footer, iOS scroll views set automaticallyAdjustKeyboardInsets, which also reveals the caret.
+      enabled={Boolean(footer) || Platform.OS !== 'ios'}
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors[background] }]}
     >

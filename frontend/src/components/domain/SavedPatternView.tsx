@@ -1,9 +1,9 @@
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { ReactElement, ReactNode } from 'react';
-import { getStatedContext } from '../../lib/chat/statedContext';
 import { useAppNavigation } from '../../lib/navigation';
-import type { SavedPattern } from '../../types/history';
+import { formatPatternLines } from '../../lib/planText';
+import type { HistoryRecord, SavedPattern } from '../../types/history';
 import { AppText, Heading } from '../base/AppText';
 import { BelowFold } from '../base/BelowFold';
 import { Button } from '../base/Button';
@@ -14,17 +14,22 @@ import { GlossaryText } from './LinkedText';
 import { SavedProtocolCard } from './protocol/SavedProtocolCard';
 
 interface SavedPatternViewProps {
+  record: HistoryRecord;
   savedPattern: SavedPattern;
   statedProfile?: StatedProfile;
   onChange: (savedPattern: SavedPattern) => void;
-  /** The evidence for the match. */
+  /** The evidence for the match as text, for sharing. */
+  evidenceLines: string[];
+  /** The same evidence as components. */
   children: ReactNode;
 }
 
 /** The body of a Find My Pattern or Pain Guide result. */
 export function SavedPatternView({
+  record,
   savedPattern,
-  statedProfile = { cautions: [] },
+  statedProfile,
+  evidenceLines,
   onChange,
   children,
 }: SavedPatternViewProps): ReactElement {
@@ -61,7 +66,9 @@ export function SavedPatternView({
         <SavedProtocolCard
           savedPlan={savedPattern.personalPlan}
           protocol={pattern?.protocol}
-          context={getStatedContext(statedProfile, pattern?.condition)}
+          context={{ condition: pattern?.condition, stated: statedProfile }}
+          record={record}
+          summaryLines={formatPatternLines(savedPattern, evidenceLines)}
           onSave={(personalPlan) => onChange({ ...savedPattern, personalPlan })}
         />
       </BelowFold>

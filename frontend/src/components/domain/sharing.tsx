@@ -6,7 +6,7 @@ import { DISCLAIMER_STATEMENTS } from '../../lib/disclaimer';
 import { TOOLS } from '../../lib/tools';
 import { showToast } from '../../store/overlayStore';
 import type { HistoryRecord } from '../../types/history';
-import { IconButton } from '../base/Button';
+import { Button } from '../base/Button';
 
 export async function copyText(text: string): Promise<void> {
   const isCopied = await setStringAsync(text).catch(() => false);
@@ -24,7 +24,8 @@ export function ShareButton({
   const heading = `Fragrant Path · ${TOOLS[record.tool].name} · ${formatDateTime(record.createdAt)}`;
   const message = [heading, '', ...lines, '', DISCLAIMER_STATEMENTS.join(' ')].join('\n');
   return (
-    <IconButton
+    <Button
+      kind="secondary"
       icon="share"
       label="Share result"
       onPress={() => Share.share({ message }).catch(() => copyText(message))}

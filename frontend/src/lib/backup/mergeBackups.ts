@@ -27,6 +27,10 @@ function mergeFavourite(local: Favourite, imported: Favourite): Favourite[] {
   return [{ ...local, note }];
 }
 
+function mergePerson(local: Person, imported: Person): Person[] {
+  return [{ ...local, cautions: removeDuplicates([...local.cautions, ...imported.cautions]) }];
+}
+
 function startsWithMessages(session: ChatSession, prefix: ChatSession): boolean {
   return prefix.messages.every(({ at }, index) => session.messages[index]?.at === at);
 }
@@ -58,7 +62,7 @@ export function mergeBackups(local: Backup, imported: Backup): Backup {
       favourites.filter(({ id }) => !(id in noteDrafts)),
       (_local, merged) => [merged],
     ),
-    people: mergeById(local.people, imported.people, (localPerson: Person) => [localPerson]),
+    people: mergeById(local.people, imported.people, mergePerson),
     shelf: { oilIds: removeDuplicates([...local.shelf.oilIds, ...imported.shelf.oilIds]) },
     drafts: {
       texts: { ...imported.drafts.texts, ...noteDrafts, ...local.drafts.texts },

@@ -1,7 +1,7 @@
 import type { AiRequest, HistoryMessage } from '@fragrant-path/knowledge/api/contract';
 import { describeStatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { ChatSession, Message } from '../../types/history';
-import { getStatedProfile } from './statedContext';
+import { getStatedProfile } from './statedProfile';
 
 const RECENT_MESSAGE_COUNT = 6;
 

@@ -5,7 +5,7 @@ import { symptoms } from '@fragrant-path/knowledge/library/symptoms';
 import type { ChatSession, Message, PatternResult } from '../../types/history';
 import type { Person } from '../../types/records';
 import { toPatternLink, toSavedPattern } from '../savedResults';
-import { getStatedContext, getStatedProfile } from './statedContext';
+import { getStatedProfile } from './statedProfile';
 
 const MAX_TITLE_LENGTH = 60;
 
@@ -47,10 +47,10 @@ function buildPatternResult(
 ): PatternResult {
   const pattern = patterns.findById(reply.patternId ?? '');
   const runnerUp = patterns.findById(reply.runnerUpPatternId ?? '');
-  const context = getStatedContext(getStatedProfile(session.messages), pattern?.condition);
+
   return {
     createdAt: new Date().toISOString(),
-    pattern: pattern ? toSavedPattern(pattern, person, context) : null,
+    pattern: pattern ? toSavedPattern(pattern, person, getStatedProfile(session.messages)) : null,
     confidence: reply.confidence ?? 'low',
     systemId: reply.systemId,
     supportingSigns: getSymptomLabels(reply.supportingSymptomIds),

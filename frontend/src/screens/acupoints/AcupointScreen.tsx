@@ -33,7 +33,7 @@ export function AcupointScreen({ route }: ScreenProps<'Acupoint'>): ReactElement
       title={formatAcupointName(acupoint)}
       headerAction={<FavouriteButton targetType="acupoint" targetId={id} />}
     >
-      <ScrollBody>
+      <ScrollBody automaticallyAdjustKeyboardInsets>
         <Card>
           <Row>
             <Column isFlexible>

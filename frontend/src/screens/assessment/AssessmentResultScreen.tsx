@@ -3,7 +3,6 @@ import {
   PRESENT_THRESHOLD,
 } from '@fragrant-path/knowledge/assessment/interpretScores';
 import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
-import { EMPTY_PROFILE_CONTEXT } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { ReactElement } from 'react';
 import { AppText, Heading } from '../../components/base/AppText';
 import { BelowFold } from '../../components/base/BelowFold';
@@ -12,10 +11,8 @@ import { Grid } from '../../components/base/Layout';
 import { ScrollBody, StackScreen } from '../../components/base/Screen';
 import { RadarChart } from '../../components/chart/RadarChart';
 import { SavedProtocolCard } from '../../components/domain/protocol/SavedProtocolCard';
-import { ShareButton } from '../../components/domain/sharing';
 import { LoadingScreen } from '../../components/state/LoadingScreen';
 import { NotFoundScreen } from '../../components/state/NotFoundScreen';
-import { formatPlanLines } from '../../lib/planText';
 import { historyStore, useHistoryRecord } from '../../store/historyStore';
 import type { ScreenProps } from '../../types/routes';
 import { ConstitutionGuidance } from './ConstitutionGuidance';
@@ -37,18 +34,17 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
     )?.score,
     reading: readings[constitutionId],
   }));
-  const shareLines = [
+  const summaryLines = [
     `Primary type: ${record.title}`,
     summary,
     ...rows.map(
       ({ constitution, score, reading }) =>
         `${constitution.name}: ${Math.round(score)} (${reading})`,
     ),
-    ...formatPlanLines(record.personalPlan),
   ];
   const primary = constitutions.getById(record.primaryId);
   return (
-    <StackScreen title={TITLE} headerAction={<ShareButton record={record} lines={shareLines} />}>
+    <StackScreen title={TITLE}>
       <ScrollBody>
         <SummaryCard label="Primary type">
           <Heading level={2} variant="display">
@@ -80,7 +76,9 @@ export function AssessmentResultScreen({ route }: ScreenProps<'AssessmentResult'
               <SavedProtocolCard
                 savedPlan={record.personalPlan}
                 protocol={primary.protocol}
-                context={EMPTY_PROFILE_CONTEXT}
+                context={{}}
+                record={record}
+                summaryLines={summaryLines}
                 onSave={(personalPlan) => historyStore.saveRecord({ ...record, personalPlan })}
               />
             }

@@ -1,7 +1,6 @@
 import { interpretScores } from '@fragrant-path/knowledge/assessment/interpretScores';
 import { scoreAssessment } from '@fragrant-path/knowledge/assessment/scoreAssessment';
 import { constitutions } from '@fragrant-path/knowledge/library/constitutions';
-import { EMPTY_PROFILE_CONTEXT } from '@fragrant-path/knowledge/people/resolveProfile';
 import { createId } from '../../lib/ids';
 import { buildPersonalPlan } from '../../lib/savedResults';
 import { historyStore } from '../../store/historyStore';
@@ -17,7 +16,7 @@ export function saveAssessment(
   const personalPlan = buildPersonalPlan(
     constitutions.getById(primaryId).protocol,
     getActivePerson(),
-    EMPTY_PROFILE_CONTEXT,
+    {},
   );
   const previousResult = earlierRecords
     .filter((record) => record.tool === 'assessment')

@@ -34,7 +34,7 @@ export function AnswerCard({ message }: { message: Message }): ReactElement {
   const mentions = useMemo(() => findMentions(message.text), [message.text]);
   return (
     <Card>
-      <MentionWarnings mentions={mentions} />
+      <MentionWarnings text={message.text} mentions={mentions} />
       <LinkedText text={message.text} mentions={mentions} />
       {message.citations.length > 0 && (
         <Column>

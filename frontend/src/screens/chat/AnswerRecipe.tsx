@@ -7,7 +7,6 @@ import { Disclosure } from '../../components/base/Disclosure';
 import { Column } from '../../components/base/Layout';
 import { DoctorAdvice } from '../../components/domain/DoctorAdvice';
 import { ProtocolCard } from '../../components/domain/protocol/ProtocolCard';
-import { getStatedContext } from '../../lib/chat/statedContext';
 import type { Message } from '../../types/history';
 
 interface AnswerRecipeProps {
@@ -36,7 +35,7 @@ export function AnswerRecipe({
         )}
         <ProtocolCard
           protocol={recipe.protocol}
-          context={getStatedContext(statedProfile, pattern?.condition)}
+          context={{ condition: pattern?.condition, stated: statedProfile }}
         />
       </Column>
     </Disclosure>

@@ -1,5 +1,5 @@
 import type { AiTool } from '@fragrant-path/knowledge/api/contract';
-import { CHOICE_SEPARATOR } from '@fragrant-path/knowledge/api/limits';
+import { CHOICE_SEPARATOR, MAX_PROMPT_LENGTH } from '@fragrant-path/knowledge/api/limits';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useConversation } from '../../api/queries/useConversation';
@@ -7,7 +7,6 @@ import { Button, IconButton } from '../../components/base/Button';
 import { ScrollBody, StackScreen } from '../../components/base/Screen';
 import { useAnnouncement } from '../../components/base/useAnnouncement';
 import { useScrollToSection } from '../../components/base/useScrollToSection';
-import { ShareButton } from '../../components/domain/sharing';
 import { getLastMessage } from '../../lib/chat/session';
 import { useAppNavigation } from '../../lib/navigation';
 import { TOOLS } from '../../lib/tools';
@@ -19,7 +18,6 @@ import type { ChatSession } from '../../types/history';
 import { Composer } from './Composer';
 import { ConsentNotice, ConversationIntro } from './ConversationIntro';
 import { OfflineNotice } from './OfflineNotice';
-import { formatResultLines } from './PatternResultView';
 import { QuickAnswers } from './QuickAnswers';
 import { RequestStatus } from './RequestStatus';
 import { Transcript } from './Transcript';
@@ -37,6 +35,10 @@ const PLACEHOLDERS: Record<AiTool, string> = {
   chat: 'Ask a question',
   pattern: 'In your own words',
 };
+
+function joinAnswers(answers: string[]): string {
+  return answers.filter(Boolean).join(CHOICE_SEPARATOR);
+}
 
 export function ConversationView({
   tool,
@@ -60,24 +62,22 @@ export function ConversationView({
   const canRequest = isEntitled && !isOffline;
   // An interview alternates strictly, so an unanswered message must be retried first.
   const isBlocked = !canRequest || conversation.isPending || (tool === 'pattern' && isUnanswered);
-  const prompt = [...selectedChoices, draft.trim()].filter(Boolean).join(CHOICE_SEPARATOR);
+  const prompt = joinAnswers([...selectedChoices, draft.trim()]);
   useAnnouncement(isUnanswered ? undefined : lastMessage?.text);
 
-  const sendText = (text: string): boolean => {
+  const sendText = (text: string): void => {
     recordAiConsent();
-    if (!conversation.sendPrompt(text)) return false;
+    if (!conversation.sendPrompt(text)) return;
     setSelectedChoices([]);
+    setTextDraft(draftKey, '');
     Keyboard.dismiss();
     onSent();
-    return true;
   };
-  const sendDraft = (): void => {
-    if (sendText(prompt)) setTextDraft(draftKey, '');
-  };
-  // Without consent a one-tap answer only fills the input, so that "Agree and send" is always pressed.
+  // A one-tap answer takes any typed text with it. If it cannot be sent yet, it joins the draft.
   const sendShortcut = (text: string): void => {
-    if (hasConsent) sendText(text);
-    else setTextDraft(draftKey, text);
+    const fullPrompt = joinAnswers([prompt, text]);
+    if (hasConsent && fullPrompt.length <= MAX_PROMPT_LENGTH) sendText(fullPrompt);
+    else setTextDraft(draftKey, joinAnswers([draft.trim(), text]));
   };
   const retryPrompt = (): void => {
     recordAiConsent();
@@ -97,17 +97,12 @@ export function ConversationView({
         promptLength={prompt.length}
         hasConsent={hasConsent}
         isBlocked={isBlocked}
-        onSend={sendDraft}
+        onSend={() => sendText(prompt)}
       />
     );
   };
-  const headerAction = session?.result ? (
-    <ShareButton
-      record={session}
-      lines={[`Complaint: ${session.messages[0].text}`, ...formatResultLines(session.result)]}
-    />
-  ) : (
-    session && <IconButton icon="plus" label="New conversation" onPress={onRestart} />
+  const headerAction = session && (
+    <IconButton icon="plus" label="New conversation" onPress={onRestart} />
   );
 
   return (

@@ -10,27 +10,22 @@ import { TagList } from '../../components/base/Tag';
 import { PatternLinks } from '../../components/domain/PatternLinks';
 import { SavedPatternView } from '../../components/domain/SavedPatternView';
 import { useAppNavigation } from '../../lib/navigation';
-import { formatPatternHeading, formatPlanLines } from '../../lib/planText';
+import { historyStore } from '../../store/historyStore';
 import type { Tone } from '../../theme/tokens';
-import type { PatternResult } from '../../types/history';
+import type { ChatSession, PatternResult } from '../../types/history';
 
 const CONFIDENCE_TONES = { low: 'warning', medium: 'info', high: 'success' } as const;
 
-export function formatResultLines({
-  pattern,
-  confidence,
-  supportingSigns,
-  opposingSigns,
-  runnerUp,
-}: PatternResult): string[] {
-  if (!pattern) return ['No confident match.'];
+function formatEvidenceLines(
+  { messages }: ChatSession,
+  { confidence, supportingSigns, opposingSigns, runnerUp }: PatternResult,
+): string[] {
   return [
-    formatPatternHeading(pattern),
+    `Complaint: ${messages[0].text}`,
     `Confidence: ${confidence}`,
     `Signs for: ${supportingSigns.join('; ') || 'none'}`,
     `Signs against: ${opposingSigns.join('; ') || 'none'}`,
     `Runner-up: ${runnerUp?.name ?? 'none'}`,
-    ...formatPlanLines(pattern.personalPlan),
   ];
 }
 
@@ -76,22 +71,26 @@ function Signs({
 }
 
 interface PatternResultViewProps {
+  session: ChatSession;
   result: PatternResult;
   statedProfile: StatedProfile;
-  onChange: (result: PatternResult) => void;
 }
 
 export function PatternResultView({
+  session,
   result,
   statedProfile,
-  onChange,
 }: PatternResultViewProps): ReactElement {
   if (!result.pattern) return <NoMatchCard systemId={result.systemId} />;
   return (
     <SavedPatternView
+      record={session}
       savedPattern={result.pattern}
+      evidenceLines={formatEvidenceLines(session, result)}
       statedProfile={statedProfile}
-      onChange={(pattern) => onChange({ ...result, pattern })}
+      onChange={(pattern) =>
+        historyStore.saveRecord({ ...session, result: { ...result, pattern } })
+      }
     >
       <TagList
         labels={[`${capitalize(result.confidence)} confidence`]}

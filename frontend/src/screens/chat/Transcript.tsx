@@ -4,8 +4,7 @@ import { AppText } from '../../components/base/AppText';
 import { Card } from '../../components/base/Card';
 import { Column } from '../../components/base/Layout';
 import { RedFlagBanner, UrgentBanner } from '../../components/domain/UrgentBanner';
-import { getStatedProfile } from '../../lib/chat/statedContext';
-import { historyStore } from '../../store/historyStore';
+import { getStatedProfile } from '../../lib/chat/statedProfile';
 import { colors, radii, spacing } from '../../theme/tokens';
 import type { ChatSession, Message } from '../../types/history';
 import { AnswerCard } from './AnswerCard';
@@ -58,7 +57,7 @@ export const Transcript = memo(function Transcript({
           <PatternResultView
             result={session.result}
             statedProfile={statedProfile}
-            onChange={(result) => historyStore.saveRecord({ ...session, result })}
+            session={session}
           />
         )}
       </Column>

@@ -1,5 +1,4 @@
 import { conditions } from '@fragrant-path/knowledge/library/conditions';
-import { getConditionContext } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/base/AppText';
 import { BelowFold } from '../../components/base/BelowFold';
@@ -29,7 +28,7 @@ export function ConditionScreen({ route, navigation }: ScreenProps<'Condition'>)
       title={condition.name}
       headerAction={<FavouriteButton targetType="condition" targetId={id} />}
     >
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody automaticallyAdjustKeyboardInsets ref={scrollRef}>
         <Column gap="xs">
           <AppText
             variant="captionStrong"
@@ -52,7 +51,7 @@ export function ConditionScreen({ route, navigation }: ScreenProps<'Condition'>)
           <DoctorAdvice seeDoctor={condition.seeDoctor} medicineNote={condition.medicineNote} />
           {pattern && (
             <BelowFold>
-              <ProtocolCard protocol={pattern.protocol} context={getConditionContext(condition)} />
+              <ProtocolCard protocol={pattern.protocol} context={{ condition }} />
             </BelowFold>
           )}
         </Column>

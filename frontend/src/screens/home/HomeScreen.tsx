@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/base/AppText';
 import { Section } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
@@ -13,6 +14,8 @@ import { colors, radii, spacing } from '../../theme/tokens';
 import { HomeHero } from './HomeHero';
 import { HomeTile, type HomeTileProps } from './HomeTile';
 import { RecentResults } from './RecentResults';
+
+const SCROLL_THROTTLE_MS = 50;
 
 const LIBRARY_TILES: HomeTileProps[] = [
   {
@@ -28,51 +31,65 @@ const LIBRARY_TILES: HomeTileProps[] = [
 
 export function HomeScreen(): ReactElement {
   const { openScreen } = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const isEntitled = useIsEntitled();
   const areRecordsLoaded = useStorageStatusStore((status) => status.areRecordsLoaded);
   return (
-    <ScrollView>
-      <HomeHero />
-      <Column gap="xl" style={styles.content}>
-        <Touchable onPress={() => openScreen('Safety')} style={styles.safetyLink}>
-          <Icon name="shield" color="warning" />
-          <Column isFlexible>
-            <AppText variant="captionStrong" color="warning">
-              Safety and first aid
-            </AppText>
-            <AppText variant="caption">Always dilute oils. Never swallow them.</AppText>
-          </Column>
-          <Icon name="chevronRight" size={18} color="warning" />
-        </Touchable>
-        <Section title="Library">
-          <Grid>
-            {LIBRARY_TILES.map((tile) => (
-              <HomeTile key={tile.title} {...tile} />
-            ))}
-          </Grid>
-        </Section>
-        <Section title="Guidance">
-          <Grid>
-            {Object.values(TOOLS).map(({ name, caption, icon, startScreen }) => (
-              <HomeTile
-                key={name}
-                title={name}
-                caption={caption}
-                icon={icon}
-                screenName={startScreen}
-                isLocked={areRecordsLoaded && !isEntitled}
-              />
-            ))}
-          </Grid>
-        </Section>
-        {areRecordsLoaded && <RecentResults />}
-      </Column>
-    </ScrollView>
+    <>
+      <ScrollView
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.lg)}
+      >
+        <HomeHero />
+        <Column gap="xl" style={styles.content}>
+          <Touchable onPress={() => openScreen('Safety')} style={styles.safetyLink}>
+            <Icon name="shield" color="warning" />
+            <Column isFlexible>
+              <AppText variant="captionStrong" color="warning">
+                Safety and first aid
+              </AppText>
+              <AppText variant="caption">Always dilute oils. Never swallow them.</AppText>
+            </Column>
+            <Icon name="chevronRight" size={18} color="warning" />
+          </Touchable>
+          <Section title="Library">
+            <Grid>
+              {LIBRARY_TILES.map((tile) => (
+                <HomeTile key={tile.title} {...tile} />
+              ))}
+            </Grid>
+          </Section>
+          <Section title="Guidance">
+            <Grid>
+              {Object.values(TOOLS).map(({ name, caption, icon, startScreen }) => (
+                <HomeTile
+                  key={name}
+                  title={name}
+                  caption={caption}
+                  icon={icon}
+                  screenName={startScreen}
+                  isLocked={areRecordsLoaded && !isEntitled}
+                />
+              ))}
+            </Grid>
+          </Section>
+          {areRecordsLoaded && <RecentResults />}
+        </Column>
+      </ScrollView>
+      {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { marginTop: -spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxxl },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    backgroundColor: colors.page,
+  },
   safetyLink: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,11 +14,7 @@ export function HouseholdScreen(): ReactElement {
   const people = usePeople();
   const activePerson = useActivePerson();
   return (
-    <StackScreen
-      title="Who is this for?"
-      background="surface"
-      footer={<Button label="Add person" onPress={() => openScreen('Person')} />}
-    >
+    <StackScreen title="Who is this for?" background="surface">
       <ScrollBody>
         <AppText color="textSecondary">
           Add yourself and anyone you look after. Every recipe, oil and point is checked against the
@@ -49,6 +45,7 @@ export function HouseholdScreen(): ReactElement {
             </Row>
           ))}
         </Column>
+        <Button label="Add person" onPress={() => openScreen('Person')} />
       </ScrollBody>
     </StackScreen>
   );

@@ -11,7 +11,7 @@ import { createId } from '../../lib/ids';
 import { toggleItem } from '../../lib/toggleItem';
 import { selectLoadedRecords } from '../../store/createRecordStore';
 import { showToast, showUndoToast } from '../../store/overlayStore';
-import { personStore } from '../../store/personStore';
+import { getActivePerson, personStore } from '../../store/personStore';
 import { updateSettings } from '../../store/settingsStore';
 import { nameSchema, type Person } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
@@ -52,8 +52,10 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
     closeScreen();
   };
   const removePerson = (person: Person): void => {
+    const selectionNote =
+      getActivePerson()?.id === person.id ? ' Recipes are now for a healthy adult.' : '';
     personStore.deleteRecord(person.id);
-    showUndoToast(`Removed ${person.name}`, () => personStore.saveRecord(person));
+    showUndoToast(`Removed ${person.name}.${selectionNote}`, () => personStore.saveRecord(person));
     closeScreen();
   };
 

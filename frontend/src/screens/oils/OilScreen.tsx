@@ -59,7 +59,7 @@ export function OilScreen({ route }: ScreenProps<'Oil'>): ReactElement {
       title={oil.name}
       headerAction={<FavouriteButton targetType="oil" targetId={oil.id} />}
     >
-      <ScrollBody>
+      <ScrollBody automaticallyAdjustKeyboardInsets>
         <OilOverview oil={oil} />
         <OilSafety oil={oil} />
         <BelowFold>

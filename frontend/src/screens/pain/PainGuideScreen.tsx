@@ -2,7 +2,7 @@ import { bodyRegions } from '@fragrant-path/knowledge/atlas/bodyRegions';
 import {
   evaluatePain,
   findUrgentAdvice,
-  getWarningSigns,
+  PREGNANCY_SIGN_IDS,
 } from '@fragrant-path/knowledge/pain/evaluatePain';
 import {
   PAIN_DURATIONS,
@@ -14,27 +14,29 @@ import {
 } from '@fragrant-path/knowledge/pain/options';
 import { useState, type ReactElement } from 'react';
 import { CheckboxChips } from '../../components/base/Chip';
-import { ChoiceCard, RadioCards } from '../../components/base/ChoiceCard';
-import { Column } from '../../components/base/Layout';
+import { RadioCards } from '../../components/base/ChoiceCard';
 import { BodyPicker } from '../../components/domain/BodyPicker';
 import { PersonPicker } from '../../components/domain/PersonPicker';
 import { QuestionStep } from '../../components/domain/QuestionStep';
 import { UrgentBanner } from '../../components/domain/UrgentBanner';
-import { toggleItem } from '../../lib/toggleItem';
 import { TOOLS } from '../../lib/tools';
+import { useActivePerson } from '../../store/personStore';
 import type { ScreenProps } from '../../types/routes';
 import { NoPainMatchScreen } from './NoPainMatchScreen';
 import { savePainResult } from './savePainResult';
+import { WarningSignPicker } from './WarningSignPicker';
 
 export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const [regionId, setRegionId] = useState<string>();
-  const [warningSignIds, setWarningSignIds] = useState<string[]>([]);
+  const [tickedSignIds, setTickedSignIds] = useState<string[]>();
   const [type, setType] = useState<PainType>();
   const [duration, setDuration] = useState<PainDuration>();
   const [triggers, setTriggers] = useState<PainTrigger[]>([]);
   const [isUnmatched, setIsUnmatched] = useState(false);
 
+  const isPregnant = useActivePerson()?.cautions.includes('pregnancy');
+  const warningSignIds = [...(tickedSignIds ?? []), ...(isPregnant ? PREGNANCY_SIGN_IDS : [])];
   const selection =
     regionId && type && duration
       ? { regionId, type, duration, triggers, warningSignIds }
@@ -44,7 +46,7 @@ export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): React
 
   const outcome = selection && evaluatePain(selection);
   const selectRegion = (selectedRegionId: string): void => {
-    if (selectedRegionId !== regionId) setWarningSignIds([]);
+    if (selectedRegionId !== regionId) setTickedSignIds(undefined);
     setRegionId(selectedRegionId);
   };
   const submitSelection = (): void => {
@@ -61,24 +63,23 @@ export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): React
         ? `Selected: ${bodyRegions.getById(regionId).name}`
         : 'Tap the place on the body.',
       isAnswered: regionId !== undefined,
-      content: <BodyPicker selectedRegionId={regionId} onSelectRegion={selectRegion} />,
+      content: (
+        <>
+          <PersonPicker />
+          <BodyPicker selectedRegionId={regionId} onSelectRegion={selectRegion} />
+        </>
+      ),
     },
     {
       question: 'Any of these warning signs?',
-      hint: 'Tick any that apply. If none does, go on.',
-      isAnswered: true,
+      hint: 'Tick any that apply.',
+      isAnswered: tickedSignIds !== undefined,
       content: regionId && (
-        <Column gap="md">
-          {getWarningSigns(regionId).map(({ id, label }) => (
-            <ChoiceCard
-              key={id}
-              role="checkbox"
-              title={label}
-              isSelected={warningSignIds.includes(id)}
-              onPress={() => setWarningSignIds(toggleItem(warningSignIds, id))}
-            />
-          ))}
-        </Column>
+        <WarningSignPicker
+          regionId={regionId}
+          tickedSignIds={tickedSignIds}
+          onChange={setTickedSignIds}
+        />
       ),
     },
     {
@@ -107,15 +108,12 @@ export function PainGuideScreen({ navigation }: ScreenProps<'PainGuide'>): React
       hint: 'Choose all that apply, or none.',
       isAnswered: true,
       content: (
-        <>
-          <CheckboxChips
-            label="Triggers"
-            options={PAIN_TRIGGERS}
-            values={triggers}
-            onChange={setTriggers}
-          />
-          <PersonPicker />
-        </>
+        <CheckboxChips
+          label="Triggers"
+          options={PAIN_TRIGGERS}
+          values={triggers}
+          onChange={setTriggers}
+        />
       ),
     },
   ];

@@ -4,10 +4,8 @@ import { ScrollBody, StackScreen } from '../../components/base/Screen';
 import { TextList } from '../../components/base/TextList';
 import { PatternLinks } from '../../components/domain/PatternLinks';
 import { SavedPatternView } from '../../components/domain/SavedPatternView';
-import { ShareButton } from '../../components/domain/sharing';
 import { LoadingScreen } from '../../components/state/LoadingScreen';
 import { NotFoundScreen } from '../../components/state/NotFoundScreen';
-import { formatPatternHeading, formatPlanLines } from '../../lib/planText';
 import { TOOLS } from '../../lib/tools';
 import { historyStore, useHistoryRecord } from '../../store/historyStore';
 import type { ScreenProps } from '../../types/routes';
@@ -17,20 +15,13 @@ export function PainResultScreen({ route }: ScreenProps<'PainResult'>): ReactEle
   if (isLoading) return <LoadingScreen title={TOOLS.pain.name} />;
   if (record?.tool !== 'pain') return <NotFoundScreen />;
 
-  const shareLines = [
-    record.title,
-    formatPatternHeading(record.pattern),
-    ...record.reasons,
-    ...formatPlanLines(record.pattern.personalPlan),
-  ];
   return (
-    <StackScreen
-      title={record.title}
-      headerAction={<ShareButton record={record} lines={shareLines} />}
-    >
+    <StackScreen title={record.title}>
       <ScrollBody>
         <SavedPatternView
+          record={record}
           savedPattern={record.pattern}
+          evidenceLines={[record.title, ...record.reasons]}
           onChange={(pattern) => historyStore.saveRecord({ ...record, pattern })}
         >
           <SummaryCard label="Why it matched">

@@ -1,7 +1,6 @@
 import { patterns } from '@fragrant-path/knowledge/library/conditions';
 import { getPainTitle } from '@fragrant-path/knowledge/pain/describeSelection';
 import type { evaluatePain, PainSelection } from '@fragrant-path/knowledge/pain/evaluatePain';
-import { getConditionContext } from '@fragrant-path/knowledge/people/resolveProfile';
 import { createId } from '../../lib/ids';
 import { toPatternLink, toSavedPattern } from '../../lib/savedResults';
 import { historyStore } from '../../store/historyStore';
@@ -23,7 +22,7 @@ export function savePainResult(selection: PainSelection, match: PainMatch): stri
     duration: selection.duration,
     triggers: [...selection.triggers],
     reasons: match.reasons,
-    pattern: toSavedPattern(pattern, getActivePerson(), getConditionContext(pattern.condition)),
+    pattern: toSavedPattern(pattern, getActivePerson()),
     alternatives: match.alternativePatternIds.map(patterns.getById).map(toPatternLink),
   });
   return id;

@@ -1,7 +1,7 @@
 import { acupoints } from '@fragrant-path/knowledge/library/acupoints';
 import { conditions } from '@fragrant-path/knowledge/library/conditions';
 import { oils } from '@fragrant-path/knowledge/library/oils';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { SubscriptionPlan } from '../../api/billing';
 import { useOffering, usePurchase } from '../../api/queries/billingQueries';
 import { useServices } from '../../api/services';
@@ -20,6 +20,7 @@ import { Spinner } from '../../components/state/Spinner';
 import { grantsAccess } from '../../lib/entitlement';
 import { useAppNavigation } from '../../lib/navigation';
 import { useEntitlementCacheStore, useIsEntitled } from '../../store/entitlementStore';
+import type { ScreenProps } from '../../types/routes';
 
 const RENEWAL_TERMS =
   'The subscription renews automatically until you cancel. To avoid a charge, cancel in your store account at least 24 hours before the trial or period ends. There is one trial per store account.';
@@ -160,14 +161,16 @@ function OfferScreen(): ReactElement {
   );
 }
 
-export function PaywallScreen(): ReactElement {
-  const { openTab } = useAppNavigation();
-  if (!useIsEntitled()) return <OfferScreen />;
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+  const isEntitled = useIsEntitled();
+  const [wasEntitled] = useState(isEntitled);
+  // Opened as its own route, the Paywall returns the buyer to the screen that opened it.
+  useEffect(() => {
+    if (isEntitled && !wasEntitled) navigation.goBack();
+  }, [isEntitled, wasEntitled, navigation]);
+  if (!isEntitled) return <OfferScreen />;
   return (
-    <StackScreen
-      title="Subscription"
-      footer={<Button label="Go to Home" onPress={() => openTab('Home')} />}
-    >
+    <StackScreen title="Subscription">
       <ScrollBody>
         <BrandHeading
           title="Everything is open"

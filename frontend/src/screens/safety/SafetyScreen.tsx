@@ -1,9 +1,6 @@
-import { formatCount } from '@fragrant-path/knowledge/formatting';
 import { safetyTopics } from '@fragrant-path/knowledge/library/safetyTopics';
 import {
   AGE_LIMITS,
-  countDrops,
-  DEFAULT_BOTTLE_ML,
   DROPS_PER_ML,
   PREGNANCY_MAX_PCT,
 } from '@fragrant-path/knowledge/recipes/limits';
@@ -18,14 +15,10 @@ import { ScrollBody, StackScreen } from '../../components/base/Screen';
 import { LabelledValue, TextList } from '../../components/base/TextList';
 import { SourceLinks } from '../../components/domain/SourceLinks';
 import { useAppNavigation } from '../../lib/navigation';
+import { describeDilutionLimit } from '../../lib/oilSafetyText';
 
 const DILUTION_ROWS = [...AGE_LIMITS, { label: 'In pregnancy', maxPct: PREGNANCY_MAX_PCT }];
 const DILUTION_SOURCE_IDS = ['thrive', 'caressential', 'feiner'];
-
-function describeLimit(maxPct: number): string {
-  if (maxPct === 0) return 'No essential oils';
-  return `At most ${maxPct}%: ${formatCount(countDrops(maxPct, DEFAULT_BOTTLE_ML), 'drop')} in ${DEFAULT_BOTTLE_ML} ml`;
-}
 
 function renderTopic({ id, title, isFirstAid, items, sourceIds }: SafetyTopic): ReactElement {
   return (
@@ -63,7 +56,7 @@ export function SafetyScreen(): ReactElement {
           >
             {DILUTION_ROWS.map(({ label, maxPct }) => (
               <LabelledValue key={label} label={label}>
-                {describeLimit(maxPct)}
+                {describeDilutionLimit(maxPct)}
               </LabelledValue>
             ))}
             <AppText variant="caption" color="textSecondary">

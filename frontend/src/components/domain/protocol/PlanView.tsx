@@ -75,6 +75,11 @@ export function PlanView({
         <AppText variant="bodyStrong">{`For ${describeRecipient(personalPlan)}`}</AppText>
         <AppText variant="caption">{describeUnsuitableGroups(plan.unsuitableFor)}</AppText>
       </Panel>
+      {personalPlan.warnings && (
+        <Banner tone="danger" icon="warning" title="Read this first">
+          <TextList variant="caption" items={personalPlan.warnings} />
+        </Banner>
+      )}
       {plan.oils.length === 0 ? (
         <NoRecipeNotice plan={plan} />
       ) : (

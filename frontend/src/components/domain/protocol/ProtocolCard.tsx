@@ -1,6 +1,6 @@
 import {
-  EMPTY_PROFILE_CONTEXT,
-  isAboutUnlistedChild,
+  needsAgeInput,
+  resolveProfile,
   type ProfileContext,
 } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { Substitutions } from '@fragrant-path/knowledge/recipes/buildPlan';
@@ -27,42 +27,49 @@ interface ProtocolCardProps {
 }
 
 function getDefaultPersonLabel(context: ProfileContext): string | undefined {
-  if (isAboutUnlistedChild(undefined, context)) return 'A child';
-  return context.cautions.length > 0 ? 'An adult' : undefined;
+  if (needsAgeInput(undefined, context)) return 'A child';
+  return resolveProfile(undefined, context)?.cautions.length ? 'An adult' : undefined;
+}
+
+function formatStatedAge({ stated }: ProfileContext): string {
+  return stated?.ageYears === undefined || stated.isAgeAssumed
+    ? ''
+    : String(Math.floor(stated.ageYears));
 }
 
 /** The one card for every protocol. It screens oils, points and amounts for the selected person. */
 export function ProtocolCard({
   protocol,
-  context = EMPTY_PROFILE_CONTEXT,
+  context = {},
   title = 'Protocol',
   renderFooter,
 }: ProtocolCardProps): ReactElement {
   const person = useActivePerson();
   const [bottleMl, setBottleMl] = useState<number>(DEFAULT_BOTTLE_ML);
   const [substitutions, setSubstitutions] = useState<Substitutions>({});
-  const [childAgeText, setChildAgeText] = useState('');
+  const [editedAgeText, setEditedAgeText] = useState<string>();
 
-  const needsChildAge = context.ageYears === undefined && isAboutUnlistedChild(person, context);
-  const ageYears = needsChildAge ? parseAge(childAgeText) : context.ageYears;
-  const personalPlan = buildPersonalPlan(
-    protocol,
-    person,
-    { ...context, ageYears },
-    bottleMl,
-    substitutions,
-  );
+  const hasAgeInput = needsAgeInput(person, context);
+  const ageText = editedAgeText ?? formatStatedAge(context);
+  const ageYears = parseAge(ageText);
+  const isAgeMissing = hasAgeInput && ageYears === undefined;
+  const stated = hasAgeInput
+    ? { ageYears, cautions: context.stated?.cautions ?? [] }
+    : context.stated;
+  const personalPlan = isAgeMissing
+    ? null
+    : buildPersonalPlan(protocol, person, { ...context, stated }, bottleMl, substitutions);
   return (
     <Card title={title}>
       <PersonPicker defaultLabel={getDefaultPersonLabel(context)} />
-      {needsChildAge && (
+      {hasAgeInput && (
         <TextField
           label="How old is the child, in years?"
           inputMode="decimal"
-          value={childAgeText}
-          onChangeText={setChildAgeText}
-          hint="The oils and their strength depend on age. Enter 0 for a baby."
-          error={childAgeText.trim() !== '' && ageYears === undefined ? AGE_ERROR : undefined}
+          value={ageText}
+          onChangeText={setEditedAgeText}
+          hint="Enter 0 for a baby. If this is for an adult, enter their age."
+          error={isAgeMissing && ageText.trim() !== '' ? AGE_ERROR : undefined}
         />
       )}
       {personalPlan && (

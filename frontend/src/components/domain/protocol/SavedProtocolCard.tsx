@@ -1,12 +1,14 @@
 import type { ProfileContext } from '@fragrant-path/knowledge/people/resolveProfile';
 import type { Protocol } from '@fragrant-path/knowledge/schemas/protocol';
 import { useState, type ReactElement } from 'react';
+import { formatPlanLines } from '../../../lib/planText';
 import { arePlansEqual, buildPersonalPlan } from '../../../lib/savedResults';
 import { showToast } from '../../../store/overlayStore';
 import { useActivePerson } from '../../../store/personStore';
-import type { PersonalPlan } from '../../../types/history';
+import type { HistoryRecord, PersonalPlan } from '../../../types/history';
 import { Button } from '../../base/Button';
 import { Card } from '../../base/Card';
+import { ShareButton } from '../sharing';
 import { PlanView } from './PlanView';
 import { ProtocolCard } from './ProtocolCard';
 
@@ -15,6 +17,9 @@ interface SavedProtocolCardProps {
   /** Undefined if the library no longer has the protocol. */
   protocol: Protocol | undefined;
   context: ProfileContext;
+  record: HistoryRecord;
+  /** The text that is shared above the plan. */
+  summaryLines: string[];
   onSave: (personalPlan: PersonalPlan) => void;
 }
 
@@ -26,6 +31,8 @@ export function SavedProtocolCard({
   savedPlan,
   protocol,
   context,
+  record,
+  summaryLines,
   onSave,
 }: SavedProtocolCardProps): ReactElement | null {
   const person = useActivePerson();
@@ -39,16 +46,23 @@ export function SavedProtocolCard({
     showToast('Result updated');
   };
 
+  const renderShareButton = (displayedPlan: PersonalPlan): ReactElement => (
+    <ShareButton record={record} lines={[...summaryLines, ...formatPlanLines(displayedPlan)]} />
+  );
+
   if (protocol && isEditable) {
     return (
       <ProtocolCard
         protocol={protocol}
         context={context}
-        renderFooter={(personalPlan) =>
-          !arePlansEqual(personalPlan, savedPlan) && (
-            <Button label="Save this version" onPress={() => savePlan(personalPlan)} />
-          )
-        }
+        renderFooter={(personalPlan) => (
+          <>
+            {!arePlansEqual(personalPlan, savedPlan) && (
+              <Button label="Save this version" onPress={() => savePlan(personalPlan)} />
+            )}
+            {renderShareButton(personalPlan)}
+          </>
+        )}
       />
     );
   }
@@ -64,6 +78,7 @@ export function SavedProtocolCard({
           />
         )}
         <PlanView personalPlan={savedPlan} />
+        {renderShareButton(savedPlan)}
       </Card>
     )
   );
