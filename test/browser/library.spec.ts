@@ -2,8 +2,9 @@ import { expect, getHeading, getText, openApp, tapControl, test } from './fixtur
 
 /** The picture, not its label, receives the tap. */
 async function tapPictureLabel(page, text) {
-  await page.getByRole('img').filter({ hasText: text }).hover();
-  await page.getByRole('img').getByText(text).click({ force: true });
+  const picture = page.getByRole('img', { name: /./ }).filter({ hasText: text });
+  await picture.hover();
+  await picture.getByText(text).click({ force: true });
 }
 
 test('a free user gets from a complaint to a picture of a point', async ({ page }) => {
