@@ -42,6 +42,7 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
   createRule(COLDS, 'fever chills', -1),
   createRule(COLDS, 'fever chills', 0, 'blocked-nose runny-nose sneezing sore-throat body-aches'),
   createRule(COLDS, 'blocked-nose runny-nose sneezing body-aches', 0.5, 'fever chills head-cold'),
+  createRule('frequent-colds', 'head-cold', -1, 'long-standing'),
   createRule('sinusitis', THICK_NASAL_MUCUS, 0),
   createRule('sinusitis', 'blocked-nose', -0.5, THICK_NASAL_MUCUS),
   createRule(
@@ -117,6 +118,9 @@ export const COMPLAINT_RULES: readonly ComplaintRule[] = [
   createRule('migraine', 'migraine', 2.5),
   createRule('eczema hives', 'rash', -1.5),
 ];
+
+/** These pass within days, so a lasting trait is never their complaint. */
+export const ACUTE_CONDITION_IDS = createWordSet(`${COLDS} stiff-neck`);
 
 /** These are usually background or accompanying signs, even when mentioned first. */
 export const BACKGROUND_COMPLAINT_IDS = createWordSet(`after-illness after-childbirth stressed

@@ -4,6 +4,7 @@ import type { Term } from './terms';
 import {
   BARE_ADJECTIVES,
   COMPARATIVES,
+  LASTING_WORDS,
   LIGHT_WORDS,
   ORDERED_WORDS,
   SUBJECTS,
@@ -101,12 +102,13 @@ function getReach(matched: readonly Term[], skipped: readonly Term[]): Reach | u
   if (first.segmentIndex === last.segmentIndex) {
     return skipped.length <= MAX_SEGMENT_GAP ? 'segment' : undefined;
   }
-  const hasDetachedLightWord = matched.some(
+  // In "a cold and always tired", "always" describes only its own segment.
+  const hasDetachedModifier = matched.some(
     (term) =>
-      LIGHT_WORDS.has(term.stem) &&
+      (LIGHT_WORDS.has(term.stem) || LASTING_WORDS.has(term.stem)) &&
       !matched.some((other) => other !== term && other.segmentIndex === term.segmentIndex),
   );
-  if (hasDetachedLightWord) return undefined;
+  if (hasDetachedModifier) return undefined;
   if (first.sentenceIndex === last.sentenceIndex && skipped.length <= MAX_SENTENCE_GAP)
     return 'sentence';
   const isTopic =

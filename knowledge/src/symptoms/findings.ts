@@ -8,6 +8,8 @@ export interface Finding {
   sentenceIndex?: number;
   /** True when the person called it the main trouble. */
   isMain?: boolean;
+  /** True for a lasting trait: "always", "for years". */
+  isLasting?: boolean;
   /** Scales the evidence, from 0 to the default of 1. */
   weight?: number;
 }

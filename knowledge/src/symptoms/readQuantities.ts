@@ -56,7 +56,7 @@ const RULES: readonly QuantityRule[] = [
   {
     context: /hour|day|week|month|year/,
     pattern:
-      /\b(?:for|past|lasted|started|began) (?:(?:the|last|past|over|about|nearly|almost|more|than|around) )*(\d+|half a|a few|few|several|many|a)? ?(hour|day|week|month|year)s?\b(?![ -]old| after| before)/,
+      /\b(?:for|past|lasted|started|began) (?:(?:the|last|past|over|about|nearly|almost|more|than|around) )*(\d+|half a|a few|few|several|many|a)? ?(hour|day|week|month|year)s?\b(?![ -]old| after| before| period)/,
     getSymptomId: (amount, unit) => classifyDuration(countDays(amount, unit)),
   },
   {

@@ -29,6 +29,6 @@ export function readSubject(text: string): Subject {
   return { ...profile, sex: MALE_WORD.test(sexWord) ? 'male' : 'female' };
 }
 
-export function isChild({ ageYears }: Subject): boolean {
+export function isPediatricSubject({ ageYears }: Subject): boolean {
   return ageYears !== undefined && ageYears < CHILD_AGE_LIMIT;
 }

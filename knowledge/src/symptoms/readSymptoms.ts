@@ -1,12 +1,13 @@
 import { groupBy, sortAscending } from '../arrays';
 import { createWordSet } from '../text/wordSet';
+import { extractDescription } from './extractDescription';
 import { findCandidates, type Candidate } from './findCandidates';
 import type { Finding } from './findings';
 import { readQuantities } from './readQuantities';
 import { isDenied, selectMatches } from './selectMatches';
 import { readTerms, SENTENCE_BOUNDARY, type Term } from './terms';
 import { getTypoCorrector } from './typoCorrector';
-import { EMPHASIS_WORDS } from './wordClasses';
+import { DURATION_WORDS, EMPHASIS_WORDS, LASTING_WORDS } from './wordClasses';
 
 const MAX_EMPHASIS_DISTANCE = 3;
 /** In a sentence about periods, these are period pain however far apart the words are. */
@@ -17,7 +18,22 @@ function getPosition({ indexes, reach }: Candidate): number {
   return reach === 'topic' ? Math.max(...indexes) : Math.min(...indexes);
 }
 
-function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
+/** True when the segment says "always", "chronic", "for years" or the like. */
+function isLastingSegment(
+  terms: readonly Term[],
+  segmentIndex: number,
+  isLongStanding: boolean,
+): boolean {
+  return terms
+    .filter((term) => term.segmentIndex === segmentIndex)
+    .some(({ stem }) => LASTING_WORDS.has(stem) || (isLongStanding && DURATION_WORDS.has(stem)));
+}
+
+function createFindings(
+  terms: readonly Term[],
+  match: Candidate,
+  isLongStanding: boolean,
+): Finding[] {
   const position = getPosition(match);
   const { sentenceIndex, segmentIndex } = terms[position];
   const isMain = terms
@@ -28,6 +44,7 @@ function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
     isPresent: !isDenied(terms, match),
     sentenceIndex,
     ...(isMain && { isMain }),
+    ...(isLastingSegment(terms, segmentIndex, isLongStanding) && { isLasting: true }),
   };
   const isPeriodPain =
     finding.isPresent &&
@@ -43,17 +60,22 @@ function createFindings(terms: readonly Term[], match: Candidate): Finding[] {
  * A symptom that is both reported and denied counts as present. Implied symptoms are not listed.
  */
 export function readSymptoms(text: string): Finding[] {
-  const terms = readTerms(text, getTypoCorrector());
+  const description = extractDescription(text);
+  const terms = readTerms(description, getTypoCorrector());
   const matches = selectMatches(terms, findCandidates(terms));
-  const phraseFindings = sortAscending(matches, (match) => getPosition(match)).flatMap((match) =>
-    createFindings(terms, match),
-  );
-  const quantityFindings = text.split(SENTENCE_BOUNDARY).flatMap((sentence, sentenceIndex) =>
+  const quantityFindings = description.split(SENTENCE_BOUNDARY).flatMap((sentence, sentenceIndex) =>
     readQuantities(sentence).map((symptomId): Finding => ({
       symptomId,
       isPresent: true,
       sentenceIndex,
     })),
+  );
+  const isLongStanding = [
+    ...matches.map(({ phrase }) => phrase.symptom.id),
+    ...quantityFindings.map(({ symptomId }) => symptomId),
+  ].includes('long-standing');
+  const phraseFindings = sortAscending(matches, (match) => getPosition(match)).flatMap((match) =>
+    createFindings(terms, match, isLongStanding),
   );
   const findings = sortAscending(
     [...phraseFindings, ...quantityFindings],

@@ -3,9 +3,14 @@ import { conditions, isPediatric } from '../library/conditions';
 import { memoize } from '../memoize';
 import { ADULT_AGE_YEARS } from '../people/resolveProfile';
 import type { Condition } from '../schemas/condition';
-import { BACKGROUND_COMPLAINT_IDS, COMPLAINT_RULES, type ComplaintRule } from './complaintRules';
+import {
+  ACUTE_CONDITION_IDS,
+  BACKGROUND_COMPLAINT_IDS,
+  COMPLAINT_RULES,
+  type ComplaintRule,
+} from './complaintRules';
 import { getPresentIds, type Finding } from './findings';
-import { isChild, type Subject } from './readSubject';
+import { isPediatricSubject, type Subject } from './readSubject';
 import { getEntailedIds } from './relations';
 
 interface Cue extends Pick<ComplaintRule, 'companionIds' | 'appliesTo' | 'score'> {
@@ -64,20 +69,28 @@ export function scoreComplaints(
 ): Map<Condition, number> {
   const presentFindings = findings.filter(({ isPresent }) => isPresent);
   const presentIds = [...getPresentIds(findings)];
-  const isApplicable = ({ symptomId, condition, companionIds, appliesTo }: Cue): boolean =>
+  const isApplicable = (
+    { symptomId, condition, companionIds, appliesTo }: Cue,
+    isTrait: boolean,
+  ): boolean =>
+    !(isTrait && ACUTE_CONDITION_IDS.has(condition.id)) &&
     isPossible(condition, subject) &&
     (appliesTo?.(subject) ?? true) &&
-    (!companionIds || presentIds.some((id) => id !== symptomId && companionIds.has(id)));
+    (!companionIds ||
+      (isTrait && companionIds.has('long-standing')) ||
+      presentIds.some((id) => id !== symptomId && companionIds.has(id)));
 
   const scores = new Map<Condition, number>();
   let mentionCount = 0;
   let firstSentenceIndex: number | undefined;
-  for (const { symptomId, sentenceIndex, isMain } of presentFindings) {
+  for (const { symptomId, sentenceIndex, isMain, isLasting = false } of presentFindings) {
     if (sentenceIndex === undefined) continue;
+    const isTrait = isLasting && !presentIds.includes('recent-onset');
     const cues = getEntailedIds(symptomId)
       .flatMap((id) => getCuesBySymptom().get(id) ?? [])
-      .filter(isApplicable);
-    const suitsAge = ({ condition }: Cue): boolean => isPediatric(condition) === isChild(subject);
+      .filter((cue) => isApplicable(cue, isTrait));
+    const suitsAge = ({ condition }: Cue): boolean =>
+      isPediatric(condition) === isPediatricSubject(subject);
     const prominence =
       (isMain ? MAIN_COMPLAINT_BONUS : 0) -
       LATER_MENTION_PENALTY * Math.min(mentionCount, MAX_PENALISED_MENTIONS) -

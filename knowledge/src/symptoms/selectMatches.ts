@@ -150,10 +150,17 @@ export function selectMatches(
 
   const isNested = (candidate: Candidate): boolean =>
     accepted.some((outer) => isNestedIn(candidate, outer));
+  // "Always chilly" is a tendency to feel cold, not the chills of an infection.
+  const isChilliness = (candidate: Candidate): boolean =>
+    candidate.phrase.symptom.id === 'chills' &&
+    accepted.some(
+      (outer) => outer.phrase.symptom.id === 'feels-cold' && isNestedIn(candidate, outer),
+    );
   const nestedMatches = candidates.filter(
     (candidate) =>
       NESTABLE_SYMPTOM_IDS.has(candidate.phrase.symptom.id) &&
       !isDenied(terms, candidate) &&
+      !isChilliness(candidate) &&
       isNested(candidate),
   );
   return [...nestedMatches, ...accepted.filter((candidate) => !isNested(candidate))];

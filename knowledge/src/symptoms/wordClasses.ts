@@ -36,3 +36,9 @@ export const COMPARATIVES = createStemSet('better worse');
 
 /** Marks the complaint in the same sentence as the main one. */
 export const EMPHASIS_WORDS = createStemSet('main biggest chief primary');
+
+/** Marks the symptoms in the same segment as lasting traits. */
+export const LASTING_WORDS = createStemSet('always chronic');
+
+/** These do the same in a text that gives a long duration, but not in "a cold this month". */
+export const DURATION_WORDS = createStemSet('year month decade childhood long');

@@ -1,4 +1,4 @@
-import { isChild } from '@fragrant-path/knowledge/symptoms/readSubject';
+import { isPediatricSubject } from '@fragrant-path/knowledge/symptoms/readSubject';
 import { createWordSet } from '@fragrant-path/knowledge/text/wordSet';
 import { createOpenSymptomFilter, MAX_CHIP_COUNT, type Question } from './chips';
 import type { Transcript } from './readTranscript';
@@ -19,7 +19,9 @@ const CHILD_COMPLAINT_IDS = createWordSet(`head-cold cough poor-appetite abdomin
 export function askForComplaint(transcript: Transcript): Question | undefined {
   const text: string | undefined = QUESTION_TEXTS[transcript.questionTexts.length];
   if (!text) return undefined;
-  const complaintIds = isChild(transcript.subject) ? CHILD_COMPLAINT_IDS : ADULT_COMPLAINT_IDS;
+  const complaintIds = isPediatricSubject(transcript.subject)
+    ? CHILD_COMPLAINT_IDS
+    : ADULT_COMPLAINT_IDS;
   return {
     text,
     symptomIds: [...complaintIds]

@@ -3,7 +3,7 @@ import { isPediatric } from '@fragrant-path/knowledge/library/conditions';
 import type { Symptom } from '@fragrant-path/knowledge/schemas/symptom';
 import type { Condition } from '@fragrant-path/knowledge/schemas/condition';
 import { getPresentIds } from '@fragrant-path/knowledge/symptoms/findings';
-import { isChild, type Subject } from '@fragrant-path/knowledge/symptoms/readSubject';
+import { isPediatricSubject, type Subject } from '@fragrant-path/knowledge/symptoms/readSubject';
 import { getEntailedIds, getExcludedIds } from '@fragrant-path/knowledge/symptoms/relations';
 import { createWordSet } from '@fragrant-path/knowledge/text/wordSet';
 import type { Transcript } from './readTranscript';
@@ -50,7 +50,7 @@ export function createOpenSymptomFilter({
 }
 
 export function isAboutChild(subject: Subject, condition: Condition): boolean {
-  return isChild(subject) || isPediatric(condition);
+  return isPediatricSubject(subject) || isPediatric(condition);
 }
 
 /** Creates a test that rejects symptoms of another age or sex. Sex-specific ones need a known sex. */

@@ -38,7 +38,7 @@ export const TOPICS: readonly Topic[] = [
   },
   {
     groupIds: ['pain-quality', 'pain-site', 'limbs'],
-    question: 'If anything aches or feels wrong in your body, what is it like?',
+    question: 'Do any of these describe your aches or discomfort?',
     childQuestion: 'If anything aches or feels wrong, how does your child describe it?',
   },
   {

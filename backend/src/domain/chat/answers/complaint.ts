@@ -32,7 +32,9 @@ import {
 } from '../wording';
 import { assessOils } from './oilSafety';
 import {
+  describeAbsentWarning,
   describeExclusions,
+  describeSelection,
   describeHealthConflicts,
   describeGroupRestrictions,
 } from './oilWarnings';
@@ -59,7 +61,7 @@ export function describeScreening(person: Person): string {
   const maxPct = getMaxDilutionPct(person.profile);
   return joinSentences(
     circumstances &&
-      `I have kept to what can be used ${circumstances}${maxPct < MAX_DILUTION_PCT ? `, at no more than ${maxPct}%` : ''}.`,
+      `${describeSelection(person)}${maxPct < MAX_DILUTION_PCT ? `, at no more than ${maxPct}%` : ''}.`,
     hasCaution(person, 'pregnancy') &&
       'Ask your midwife first, and avoid pressing LI4, SP6 and any point on the belly or lower back.',
     hasCaution(person, 'anticoagulants') &&
@@ -121,7 +123,7 @@ function describeCareAroundInfant(complaint: Complaint, question: Question): Ans
 }
 
 function introducePattern({ condition, patterns, signIds }: Complaint, person: Person): string {
-  const name = uncapitalize(condition.name);
+  const name = uncapitalize(condition.name).replace(/^common cold/, 'the common cold');
   const [pattern] = patterns;
   if (signIds.length > 0)
     return `From what you describe (${formatSigns(signIds)}), the closest TCM pattern of ${name} is ${formatPattern(pattern)}.`;
@@ -256,7 +258,8 @@ export function answerOilForComplaint(question: Question): Answer | undefined {
         (asksPermission &&
           describeCircumstances(person) &&
           person.ageGroup !== 'toddler' &&
-          `Yes, with care: ${formatOils(usableOils)} can be used ${describeCircumstances(person)}, well diluted.`),
+          (describeAbsentWarning(usableOils, person) ||
+            `Yes, with care: ${formatOils(usableOils)} can be used ${describeCircumstances(person)}, well diluted.`)),
       `${oil.name} is traditionally used for ${name}, when the pattern is ${formatPattern(pattern)} (${formatKeySigns(pattern, condition)}). ${reason}`,
       markOptional(
         has('closed-question') &&

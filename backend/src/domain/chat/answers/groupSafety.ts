@@ -11,6 +11,7 @@ import {
   describeCircumstances,
   findHealthPrecautions,
   hasCaution,
+  hasWarningOnlyCaution,
   hasSensitiveSkin,
   isElderly,
   type Person,
@@ -70,9 +71,12 @@ export function describeOilsForPerson(person: Person): Answer {
     isScreened || hasSensitiveSkin(person)
       ? listEverydayOils(person).slice(0, MAX_SUGGESTED_OIL_COUNT)
       : [];
-  const suggestionLead = hasCaution(person, 'pets')
-    ? 'For people in the home, and never on the animal, oils that are not ruled out'
+  const generalLead = hasWarningOnlyCaution(person)
+    ? 'Oils with no warning on record, which is not proof of safety,'
     : 'Oils that can be used, well diluted,';
+  const suggestionLead = hasCaution(person, 'pets')
+    ? 'For people in the home, and never on the animal, oils with no warning on record'
+    : generalLead;
   return {
     paragraphs: [
       avoidedOils.length > 0 &&

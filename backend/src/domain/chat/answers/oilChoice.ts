@@ -21,6 +21,7 @@ import {
   joinSentences,
   uncapitalize,
 } from '../wording';
+import { describeSelection } from './oilWarnings';
 import { namesUnsuitableRecord } from './articles';
 import { describeMolecule, findMolecule } from './molecules';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
@@ -119,7 +120,7 @@ function suggestOils(criteria: Criterion[], question: Question): Answer {
     paragraphs: [
       joinSentences(
         `For an ${description}, try ${formatOils(oils, 'or')}.`,
-        circumstances && `I have kept to what can be used ${circumstances}.`,
+        circumstances && `${describeSelection(person)}.`,
       ),
       ...background.filter((text) => !namesUnsuitableRecord(text, person)).map(markOptional),
       joinSentences(

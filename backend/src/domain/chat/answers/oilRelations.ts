@@ -26,7 +26,7 @@ import {
 import { listSharedActionIds, listSubstitutes } from './alternatives';
 import { describeNature, describeRestrictions } from './oilFacts';
 import { assessOils, MAX_DETAILED_OIL_COUNT } from './oilSafety';
-import { describeGroupRestrictions, describeOilWarnings } from './oilWarnings';
+import { describeGroupRestrictions, describeOilWarnings, describeSelection } from './oilWarnings';
 import { addAssumedCautions, formatKeySigns } from './remedy';
 import { describeSkinLimit } from './skinLimit';
 
@@ -148,7 +148,8 @@ export function answerSubstitute(question: Question): Answer | undefined {
       ),
       substitutes.length > 0 &&
         joinSentences(
-          `Each is alike in traditional action${circumstances && ` and can be used ${circumstances}`}, but none is identical, and each has its own cautions.`,
+          'Each is alike in traditional action, but none is identical, and each has its own cautions.',
+          circumstances && `${describeSelection(person)}.`,
           describeSkinLimit(substitutes, { ...question, person }),
         ),
       describeOilWarnings(oils, person) || askForAge(person),

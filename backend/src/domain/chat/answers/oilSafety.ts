@@ -15,6 +15,7 @@ import {
   findHealthPrecautions,
   findPrecautions,
   hasCaution,
+  hasWarningOnlyCaution,
   type Person,
 } from '../reading/person';
 import { isYesNoQuestion, type Question } from '../reading/question';
@@ -22,7 +23,7 @@ import { listKeywords } from '../retrieval/keywords';
 import { rankTexts } from '../retrieval/search';
 import { formatOils, getCopula, joinSentences } from '../wording';
 import { listEverydayOils, listSubstitutes, MAX_ALTERNATIVE_COUNT } from './alternatives';
-import { describeExclusions, describeHealthConflicts } from './oilWarnings';
+import { describeAbsentWarning, describeExclusions, describeHealthConflicts } from './oilWarnings';
 import { describeSkinLimit, EVERYDAY_DILUTION_PCT } from './skinLimit';
 
 export const MAX_DETAILED_OIL_COUNT = 3;
@@ -74,10 +75,10 @@ function describeAlternatives(oil: Oil, person: Person): string | false {
     getMaxDilutionPct(person.profile),
     ...alternatives.map(({ maxDermalPct }) => maxDermalPct),
   );
-  return (
-    alternatives.length > 0 &&
-    `${joinSentences(`Instead, ${formatOils(alternatives, 'or')} can be used`, describeCircumstances(person))}, diluted to ${maxPct}% or less in a carrier oil.`
-  );
+  if (alternatives.length === 0) return false;
+  if (hasWarningOnlyCaution(person))
+    return `If you want an alternative, ${describeAbsentWarning(alternatives, person)} Dilute to ${maxPct}% or less in a carrier oil.`;
+  return `${joinSentences(`Instead, ${formatOils(alternatives, 'or')} can be used`, describeCircumstances(person))}, diluted to ${maxPct}% or less in a carrier oil.`;
 }
 
 /** "Chamomile" or "cedarwood" on a label may be a relative with stricter cautions. */
@@ -107,15 +108,25 @@ function describeVerdict(question: Question, suitableOils: readonly Oil[]): stri
     return `${isYesNo ? refusal : 'Best avoided.'} ${describeExclusions(oils, person)}`;
   }
   if (suitableOils.length < oils.length)
-    return `${describeExclusions(oils, person)} ${joinSentences(capitalize(names), 'can be used', circumstances)}, well diluted.`;
+    return joinSentences(
+      describeExclusions(oils, person),
+      describeAbsentWarning(suitableOils, person) ||
+        `${joinSentences(capitalize(names), 'can be used', circumstances)}, well diluted.`,
+    );
   if (person.getHealthTopics().length > 0) {
     return (
       describeHealthConflicts(oils, person) ||
       `I have no specific warning on record for ${names} with the medicine or health problem you mention, but that is not proof of safety.`
     );
   }
-  if (hasCaution(person, 'pets'))
-    return `${capitalize(names)} ${getCopula(oils)} not ruled out ${circumstances}, but no oil is proven safe for animals.`;
+  const absentWarning = describeAbsentWarning(oils, person);
+  if (absentWarning) {
+    return joinSentences(
+      person.ageGroup === 'toddler' && 'Use no oil under age 2.',
+      absentWarning,
+      hasCaution(person, 'pets') && 'No oil is proven safe for animals, so use it only on people.',
+    );
+  }
   if (person.ageGroup === 'toddler')
     return `Only from age 2. After that, ${names} can be used well diluted.`;
   if (circumstances)

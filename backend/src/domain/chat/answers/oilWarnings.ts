@@ -7,7 +7,13 @@ import {
 } from '@fragrant-path/knowledge/recipes/screening';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
 import { GROUP_ADVICE } from '../content';
-import { askForAge, canSuggestOil, describeCircumstances, type Person } from '../reading/person';
+import {
+  askForAge,
+  canSuggestOil,
+  describeCircumstances,
+  hasWarningOnlyCaution,
+  type Person,
+} from '../reading/person';
 import { formatOils, getCopula, joinSentences, uncapitalize } from '../wording';
 
 /** Says which of `oils` the person must not use, and why. Returns "" if all are suitable. */
@@ -19,6 +25,23 @@ export function describeExclusions(oils: readonly Oil[], { profile }: Person): s
         reason && `${capitalize(formatOils(group))} ${getCopula(group)} ${uncapitalize(reason)}`,
     ),
   );
+}
+
+/** The verdict on suitable `oils` that passed the screening only because no source warns of them. */
+export function describeAbsentWarning(oils: readonly Oil[], person: Person): string | false {
+  return (
+    hasWarningOnlyCaution(person) &&
+    `I have no warning on record for ${formatOils(oils, 'or')} ${describeCircumstances(person)}, but that is not proof of safety.`
+  );
+}
+
+/** Says what suggestions were screened for, without a full stop. Returns "" for a healthy adult. */
+export function describeSelection(person: Person): string {
+  const circumstances = describeCircumstances(person);
+  const selection = hasWarningOnlyCaution(person)
+    ? 'oils that have no warning on record for use'
+    : 'what can be used';
+  return circumstances && `I have kept to ${selection} ${circumstances}`;
 }
 
 /** Warns of suitable oils that have a precaution about the person's illness or medicine. */

@@ -4,8 +4,9 @@ import { memoize } from '@fragrant-path/knowledge/memoize';
 import { createNameMatcher } from '@fragrant-path/knowledge/mentions/nameMatcher';
 import type { StatedProfile } from '@fragrant-path/knowledge/people/extractStatedProfile';
 import type { Condition, Pattern } from '@fragrant-path/knowledge/schemas/condition';
+import { ACUTE_CONDITION_IDS } from '@fragrant-path/knowledge/symptoms/complaintRules';
 import type { Finding } from '@fragrant-path/knowledge/symptoms/findings';
-import { readSubject } from '@fragrant-path/knowledge/symptoms/readSubject';
+import { isPediatricSubject, readSubject } from '@fragrant-path/knowledge/symptoms/readSubject';
 import { readSymptoms } from '@fragrant-path/knowledge/symptoms/readSymptoms';
 import { listSigns } from '../../pattern/drawConclusion';
 import { rankHypotheses, type Hypothesis } from '../../pattern/hypotheses';
@@ -31,6 +32,9 @@ const BACKGROUND_CONDITION_IDS = new Set([
   'underactive-thyroid',
 ]);
 
+/** Every pattern of a cold or rhinitis can have these, so alone they single out none. */
+const NONSPECIFIC_SIGN_IDS = new Set(['blocked-nose', 'runny-nose', 'sneezing']);
+
 /** With this many symptoms, a named condition may be only one sign among them. */
 const MIN_CASE_FINDING_COUNT = 4;
 const MIN_SIGN_LIST_LENGTH = 3;
@@ -54,31 +58,72 @@ function isSpecialised(condition: Condition): boolean {
   return isPediatric(condition) || condition.assumedCautions.includes('pregnancy');
 }
 
+/** False for "I have a cold and I'm always sneezing", which reports an acute complaint too. */
+function describesLastingTrait(findings: readonly Finding[]): boolean {
+  const acuteIds = [...ACUTE_CONDITION_IDS].flatMap(
+    (id) => conditions.getById(id).complaintSymptoms,
+  );
+  const presentFindings = findings.filter(({ isPresent }) => isPresent);
+  return (
+    presentFindings.some(({ isLasting }) => isLasting) &&
+    presentFindings.every(({ symptomId, isLasting }) => isLasting || !acuteIds.includes(symptomId))
+  );
+}
+
 function selectCondition(
   text: string,
   rankedConditions: Condition[],
   namedConditions: readonly Condition[],
   findingCount: number,
+  isLasting: boolean,
+  patient: StatedProfile,
 ): Condition | undefined {
   const aliasMentions = getAliasMatcher()(text);
+  const isForChild = isPediatricSubject(patient);
+  const allowsPediatric = isForChild || rankedConditions.every(isPediatric);
   // A one-word alias such as "cold" is ambiguous, so it counts only when nothing else matches.
-  const phraseMentions = aliasMentions.filter(({ start, end }) =>
-    text.slice(start, end).includes(' '),
+  const phraseMentions = aliasMentions.filter(
+    ({ id, start, end }) =>
+      text.slice(start, end).includes(' ') &&
+      (allowsPediatric || !isPediatric(conditions.getById(id))),
   );
+  // "Acne rosacea" is rosacea: an alias that is the whole complaint outranks the names inside it.
+  const wholeComplaints = phraseMentions
+    .filter(({ start, end }) =>
+      readSymptoms(`${text.slice(0, start)} ${text.slice(end)}`).every(
+        ({ symptomId }) => symptomId === 'pregnant',
+      ),
+    )
+    .map(({ id }) => conditions.getById(id))
+    // A blocked nose of unstated duration is more often a cold.
+    .filter(({ id }) => isLasting || id !== 'chronic-rhinitis');
   const explicitConditions = [
     ...namedConditions,
     ...phraseMentions.map(({ id }) => conditions.getById(id)),
   ];
   const candidates = [
+    ...wholeComplaints.filter(isSpecialised),
     ...rankedConditions
       .slice(0, 1)
-      .filter((condition) => isSpecialised(condition) || findingCount >= MIN_CASE_FINDING_COUNT),
+      .filter(
+        (condition) =>
+          (isSpecialised(condition) && isPediatric(condition) === isForChild) ||
+          findingCount >= MIN_CASE_FINDING_COUNT,
+      ),
+    ...wholeComplaints,
     ...rankedConditions.filter((condition) => explicitConditions.includes(condition)),
     ...explicitConditions,
     ...rankedConditions,
     ...aliasMentions.map(({ id }) => conditions.getById(id)),
   ];
-  const [first] = candidates;
+  // "Always a runny nose" matches an alias of the common cold, which does not last.
+  const first =
+    candidates.find(
+      (condition) =>
+        !isLasting ||
+        !ACUTE_CONDITION_IDS.has(condition.id) ||
+        rankedConditions.includes(condition),
+    ) ?? candidates.at(0);
   if (!first || !isBackgroundCondition(first)) return first;
   const isSeparateComplaint = (condition: Condition): boolean =>
     !isBackgroundCondition(condition) &&
@@ -102,8 +147,11 @@ function buildComplaint(
   transcript: Transcript,
 ): Omit<Complaint, 'description'> {
   const [bestHypothesis] = candidates;
-  const signIds = listSigns(bestHypothesis, transcript).supportingSymptomIds;
   const { condition } = bestHypothesis;
+  const { supportingSymptomIds } = listSigns(bestHypothesis, transcript);
+  const signIds = supportingSymptomIds.every((id) => NONSPECIFIC_SIGN_IDS.has(id))
+    ? []
+    : supportingSymptomIds;
   return {
     condition,
     signIds,
@@ -111,13 +159,18 @@ function buildComplaint(
   };
 }
 
-/** Finds the main complaint in `description`, preferring `namedConditions`, and ranks its patterns. */
+/** Finds the main complaint in `description`, preferring `mentionedConditions`, and ranks its patterns. */
 export function readComplaint(
   description: string,
-  namedConditions: readonly Condition[],
+  mentionedConditions: readonly Condition[],
   patient: StatedProfile,
 ): Complaint | undefined {
-  const statedFindings = addNamedComplaints(readSymptoms(description), namedConditions);
+  const findings = readSymptoms(description);
+  const isLasting = describesLastingTrait(findings);
+  const namedConditions = mentionedConditions.filter(
+    ({ id }) => !isLasting || !ACUTE_CONDITION_IDS.has(id),
+  );
+  const statedFindings = addNamedComplaints(findings, namedConditions);
   const transcript: Transcript = {
     statedFindings,
     unselectedFindings: [],
@@ -148,6 +201,8 @@ export function readComplaint(
     fits.map((fit) => fit.condition),
     namedConditions,
     presentIds.length,
+    isLasting,
+    patient,
   );
   if (!condition) return undefined;
   return {

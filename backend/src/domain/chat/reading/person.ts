@@ -91,6 +91,11 @@ export function describeCircumstances({ stated, profile, ageGroup }: Person): st
   ]);
 }
 
+/** For every caution but pregnancy, the sources list oils to avoid and clear none. */
+export function hasWarningOnlyCaution({ profile }: Person): boolean {
+  return profile.cautions.some((caution) => caution !== 'pregnancy');
+}
+
 /** Returns the question to ask when a child's age was assumed. */
 export function askForAge({ stated, ageGroup }: Person): string | undefined {
   if (ageGroup === 'toddler')

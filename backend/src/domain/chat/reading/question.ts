@@ -10,6 +10,7 @@ import type { StatedProfile } from '@fragrant-path/knowledge/people/extractState
 import type { Acupoint } from '@fragrant-path/knowledge/schemas/acupoint';
 import type { Term } from '@fragrant-path/knowledge/schemas/article';
 import type { Oil } from '@fragrant-path/knowledge/schemas/oil';
+import { maskNames } from '@fragrant-path/knowledge/symptoms/maskNames';
 import type { ContentType } from '@fragrant-path/knowledge/taxonomy';
 import { removeOverlaps } from '@fragrant-path/knowledge/text/textRanges';
 import { ACUPOINT_CONCEPTS, GOAL_CONCEPTS } from '../content';
@@ -35,11 +36,6 @@ export interface Question {
   getComplaint: () => Complaint | undefined;
 }
 
-/** Vocabularies match these words, which also keeps "tea tree" from reading as "tea". */
-const PLACEHOLDERS: Partial<Record<ContentType, string>> = {
-  oil: ' oilname ',
-  acupoint: ' pointname ',
-};
 /** Concern about an oil is not a report of anxiety. */
 const CONCERN_PHRASE =
   /\b(?:should (?:i|we) (?:be )?worr\w+|(?:worried|nervous|anxious|scared) (?:that|about using|to use|because|it|if|i)\b)/gi;
@@ -57,13 +53,6 @@ const getPinyinMatcher = memoize(() =>
       .map(({ id, pinyin }) => ({ type: 'oil', id, name: pinyin })),
   ),
 );
-
-function maskNames(text: string, mentions: readonly Mention[]): string {
-  return mentions.reduceRight((masked, { type, start, end }) => {
-    const placeholder = PLACEHOLDERS[type];
-    return placeholder ? masked.slice(0, start) + placeholder + masked.slice(end) : masked;
-  }, text);
-}
 
 export function listMentionedIds(mentions: readonly Mention[], type: ContentType): string[] {
   return removeDuplicates(mentions.filter((mention) => mention.type === type).map(({ id }) => id));
