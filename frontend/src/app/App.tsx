@@ -1,11 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext, type Services } from '../api/services';
-import { ErrorBoundary } from '../components/state/ErrorBoundary';
-import { colors, MAX_CONTENT_WIDTH } from '../theme/tokens';
 import { Root } from './Root';
 
 function createQueryClient(): QueryClient {
@@ -19,26 +14,8 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider style={styles.window}>
-          <StatusBar style="dark" />
-          <View style={styles.column}>
-            <ErrorBoundary>
-              <Root />
-            </ErrorBoundary>
-          </View>
-        </SafeAreaProvider>
+        <Root />{' '}
       </QueryClientProvider>
     </ServicesContext>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { backgroundColor: colors.cardOutline },
-  column: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    backgroundColor: colors.page,
-  },
-});

@@ -8,11 +8,12 @@ import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { hydrateStore } from '../store/createPersistedStore';
 import { useSettingsStore } from '../store/settingsStore';
 import { latinFontAssets } from '../theme/typography';
+import { AppFrame } from './AppFrame';
 import { DeferredFeatures } from './DeferredScreen';
 import { RootNavigator } from './RootNavigator';
 
-/** Renders nothing until the fonts and the settings have loaded. */
-export function Root(): ReactElement | null {
+/** Renders an empty frame until the fonts and the settings have loaded. */
+export function Root(): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(latinFontAssets);
   const hasAcceptedDisclaimer = useSettingsStore(
     (settings) => settings.disclaimerAcceptedAt !== null,
@@ -22,15 +23,20 @@ export function Root(): ReactElement | null {
     queryFn: () => hydrateStore(useSettingsStore).then(() => true),
     staleTime: Infinity,
   });
-  if (settingsQuery.isError) return <FailureMessage onRetry={settingsQuery.refetch} />;
+  if (settingsQuery.isError)
+    return (
+      <AppFrame>
+        <FailureMessage onRetry={settingsQuery.refetch} />
+      </AppFrame>
+    );
   // The system font stands in if the fonts fail, so that first aid stays readable.
-  if (settingsQuery.isPending || !(areFontsLoaded || fontError)) return null;
+  if (settingsQuery.isPending || !(areFontsLoaded || fontError)) return <AppFrame />;
   return (
-    <>
+    <AppFrame>
       {hasAcceptedDisclaimer ? <RootNavigator /> : <WelcomeScreen />}
       <StorageNotice />
       <ToastHost />
       <DeferredFeatures />
-    </>
+    </AppFrame>
   );
 }

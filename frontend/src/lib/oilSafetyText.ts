@@ -10,7 +10,7 @@ export function describeSkinLimit(oil: Oil): string {
   if (oil.hazardous) return 'Do not use it at any strength.';
   if (oil.kind === 'blend') return `${oil.maxDermalPct}%, worked out from its oils.`;
   if (oil.safetySourceIds.length === 0) {
-    return `${oil.maxDermalPct}%, our own precaution. We found no published safety facts, so we also leave it out for anyone with a caution.`;
+    return `${oil.maxDermalPct}%, our own precaution. With no published facts, we also leave it out wherever a caution applies.`;
   }
   if (oil.limitBasis === 'own-precaution')
     return `${oil.maxDermalPct}%, our own precaution: we found no published limit.`;

@@ -39,6 +39,9 @@ const BRITISH_SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/iz(?<=[a-z]{3}[^aeiou\W]iz)(e[sdr]?|ing|ation)\b/g, 'is$1'],
 ];
 
+/** Most texts need no conversion, and one search is faster than a replace per pattern. */
+const CONVERTIBLE_SPELLING = new RegExp(BRITISH_SPELLINGS.map(([{ source }]) => source).join('|'));
+
 const NEGATIVE_CONTRACTION =
   /\b(do|does|did|is|are|was|were|has|have|had|could|would|should|must|need)nt\b/g;
 const EXPANDABLE_WORD = new RegExp(`\\b(?:${Object.keys(EXPANSIONS).join('|')})\\b`, 'g');
@@ -79,15 +82,20 @@ function expandContractions(text: string): string {
     .replace(/\bcan\s+not\b/g, 'cannot');
 }
 
+function convertSpellings(text: string): string {
+  if (!CONVERTIBLE_SPELLING.test(text)) return text;
+  return BRITISH_SPELLINGS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
 /**
  * Folds `text`, expands contractions, drops possessives and converts to British spelling.
  * Punctuation and line breaks are kept, because they delimit clauses.
  */
 export function normalizeText(text: string): string {
-  return BRITISH_SPELLINGS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    expandContractions(foldText(text)),
-  )
+  return convertSpellings(expandContractions(foldText(text)))
     .replace(/\s{2,}|[^\S ]/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
     .trim();
 }

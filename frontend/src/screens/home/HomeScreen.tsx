@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/base/AppText';
+import { BelowFold } from '../../components/base/BelowFold';
 import { Section } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
 import { Column, Grid } from '../../components/base/Layout';
@@ -61,18 +62,20 @@ export function HomeScreen(): ReactElement {
             </Grid>
           </Section>
           <Section title="Guidance">
-            <Grid>
-              {Object.values(TOOLS).map(({ name, caption, icon, startScreen }) => (
-                <HomeTile
-                  key={name}
-                  title={name}
-                  caption={caption}
-                  icon={icon}
-                  screenName={startScreen}
-                  isLocked={areRecordsLoaded && !isEntitled}
-                />
-              ))}
-            </Grid>
+            <BelowFold>
+              <Grid>
+                {Object.values(TOOLS).map(({ name, caption, icon, startScreen }) => (
+                  <HomeTile
+                    key={name}
+                    title={name}
+                    caption={caption}
+                    icon={icon}
+                    screenName={startScreen}
+                    isLocked={areRecordsLoaded && !isEntitled}
+                  />
+                ))}
+              </Grid>
+            </BelowFold>
           </Section>
           {areRecordsLoaded && <RecentResults />}
         </Column>
