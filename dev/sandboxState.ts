@@ -10,7 +10,7 @@ export interface SandboxState {
   usesCannedReplies: boolean;
 }
 
-export const SANDBOX_STORAGE_KEY = 'dev-sandbox';
+const SANDBOX_STORAGE_KEY = 'dev-sandbox';
 
 /** The state of the stand-ins. It is persisted so that a reload does not lose a started trial. */
 export const useSandboxStore = create<SandboxState>()(

@@ -4,9 +4,12 @@ import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../../..');
 
+/** The same as in `npm start`. */
+const NODE_FLAGS = ['--max-old-space-size=256', '--import', 'tsx'];
+
 /** Spawns a server on a free loopback port. Its first line of output must be JSON with `port`. */
 export async function spawnServer(entryPath: string, environment: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, entryPath], {
     cwd: PROJECT_ROOT,
     // The parent's environment is not inherited: it may name a real model endpoint.
     env: { NODE_ENV: 'production', HOST: '127.0.0.1', PORT: '0', ...environment },
