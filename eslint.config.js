@@ -24,7 +24,15 @@ const restrictedZones = LAYER_LISTS.flatMap((layers) =>
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
 
 module.exports = defineConfig(
-  { ignores: ['**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      'test-results/',
+      'playwright-report/',
+      'knowledge/content/index.ts',
+    ],
+  },
   expoConfig,
   prettierConfig,
   {
