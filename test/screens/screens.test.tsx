@@ -19,9 +19,14 @@ const services = {
 };
 
 async function renderApp(path, entitlement = 'active', serviceOverrides = {}) {
+  const now = new Date().toISOString();
+  const records = {
+    ...SAMPLE_RECORDS,
+    entitlement: { entitlement, entitlementCheckedAt: now, latestClockReadingAt: now },
+  };
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(
-    Object.entries(SAMPLE_RECORDS).map(([name, value]) => [
+    Object.entries(records).map(([name, value]) => [
       `fragrant-path/v1/${name}`,
       JSON.stringify(value),
     ]),
@@ -37,7 +42,7 @@ const SCREENS = [
   ['Home', '', 'Start from a complaint'],
   ['Search', 'search', 'Period cramps'],
   ['Favourites', 'favourites', 'What you can make today'],
-  ['History', 'history', 'Lower back, aching'],
+  ['History', 'history', 'Where is LI4?'],
   ['Settings', 'settings', 'Delete all my data'],
   ['Oils', 'oils', 'Agarwood'],
   ['Oil', 'oils/ginger', 'Classical citations'],
@@ -107,5 +112,5 @@ test('unreadable storage shows Retry instead of an empty app', async () => {
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Test read failure'));
   await renderApp('history');
   fireEvent.press(await findText('Retry'));
-  expect(await findText('Lower back, aching')).toBeOnTheScreen();
+  expect(await findText('Where is LI4?')).toBeOnTheScreen();
 });
