@@ -1,7 +1,7 @@
 import type { AiReply, AiRequest } from '@fragrant-path/knowledge/api/contract';
 import { MAX_ANSWER_LENGTH } from '@fragrant-path/knowledge/api/limits';
 import { removeDuplicates } from '@fragrant-path/knowledge/arrays';
-import { getRedFlagAdvice } from '@fragrant-path/knowledge/redFlags/advice';
+import { formatRedFlagAdvice } from '@fragrant-path/knowledge/redFlags/advice';
 import { findRedFlags } from '@fragrant-path/knowledge/redFlags/findRedFlags';
 import { listUserTexts } from './conversation';
 
@@ -16,8 +16,7 @@ export function findUrgentReply(request: AiRequest): AiReply | undefined {
   const paragraphs = getScreenedTexts(request)
     .flatMap((text) => findRedFlags(text))
     .filter(({ denied }) => !denied)
-    .map(({ kind }) => getRedFlagAdvice(kind))
-    .map(({ title, advice }) => `${title}\n${advice}`);
+    .map(({ kind }) => formatRedFlagAdvice(kind));
   if (paragraphs.length === 0) return undefined;
 
   const text = removeDuplicates(paragraphs).reduce((joined, paragraph) => {

@@ -14,3 +14,8 @@ export function getRedFlagAdvice(kind: RedFlagKind): RedFlagAdvice {
   const { title, advice } = adviceRecords.getById(kind);
   return { title, advice };
 }
+
+export function formatRedFlagAdvice(kind: RedFlagKind): string {
+  const { title, advice } = getRedFlagAdvice(kind);
+  return `${title}\n${advice}`;
+}

@@ -1,4 +1,4 @@
-import { getRedFlagAdvice } from '@fragrant-path/knowledge/redFlags/advice';
+import { formatRedFlagAdvice } from '@fragrant-path/knowledge/redFlags/advice';
 import { findRedFlags } from '@fragrant-path/knowledge/redFlags/findRedFlags';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../base/Banner';
@@ -15,19 +15,17 @@ export function RedFlagBanner({ text }: { text: string }): ReactElement | null {
   if (flags.length === 0) return null;
   const affirmedFlags = flags.filter(({ denied }) => !denied);
   if (affirmedFlags.length === 0) {
-    const { title, advice } = getRedFlagAdvice(flags[0].kind);
     return (
       <Banner
         isAlert
         icon="warning"
         title="Seek urgent care if this applies"
-        message={`${title}\n${advice}`}
+        message={formatRedFlagAdvice(flags[0].kind)}
       />
     );
   }
   const paragraphs = affirmedFlags
     .slice(0, MAX_ADVICE_COUNT)
-    .map(({ kind }) => getRedFlagAdvice(kind))
-    .map(({ title, advice }) => `${title}\n${advice}`);
+    .map(({ kind }) => formatRedFlagAdvice(kind));
   return <UrgentBanner advice={paragraphs.join('\n\n')} />;
 }
